@@ -1,0 +1,29 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './scripts/chromium.ts';
+
+const port = Number(process.env.TEST_PORT ?? 5273);
+const baseURL = `http://127.0.0.1:${port}`;
+const outputDirectory = `../.cache/preview-${port}`;
+
+export default defineConfig({
+  testDir: 'test',
+  testMatch: '**/*.spec.ts',
+  outputDir: `test-results/${port}`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    launchOptions: getChromiumLaunchOptions(),
+  },
+  webServer: {
+    // A development build keeps React's warnings, which fail a test, and loads faster than the dev server.
+    command: `vite build dev --mode development --minify false --logLevel error --emptyOutDir --outDir ${outputDirectory} && vite preview dev --outDir ${outputDirectory}`,
+    env: { NODE_ENV: 'development', PORT: String(port) },
+    url: baseURL,
+    timeout: 240_000,
+  },
+});
