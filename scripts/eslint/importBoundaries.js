@@ -6,7 +6,7 @@ const MOBILE_SOURCE = 'apps/mobile/src';
 const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'stores', 'services'];
 
 const developmentCode = {
-  group: ['**/dev/**', '**/test/**', '**/bench/**', '@test/**', 'react-native-web'],
+  group: ['**/dev/**', '**/test/**', '**/bench/**', '@dev/**', '@test/**', 'react-native-web'],
   message: 'Production code must not import development or test code.',
 };
 
