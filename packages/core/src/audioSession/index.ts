@@ -1,1 +1,3 @@
 export * from './events.ts';
+export * from './state.ts';
+export * from './transitions.ts';
