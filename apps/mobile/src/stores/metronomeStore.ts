@@ -1,0 +1,131 @@
+import {
+  DEFAULT_METRONOME_SETTINGS,
+  formatTimeSignature,
+  metronomeSettingsRecord,
+  type BeatPosition,
+  type MetronomeSettings,
+} from '@tactwell/core/metronome';
+import throttle from 'throttleit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { AudioSession } from '@/services/audio/audioSession';
+import { logFailure } from '@/services/logging';
+import { createMetronomeEngine, type MetronomeEngine } from '@/services/metronome/metronomeEngine';
+import type { Records } from '@/services/records/records';
+import type { ToastStore } from './toastStore';
+
+const COMMIT_INTERVAL_MS = 250;
+
+interface MetronomeState {
+  settings: MetronomeSettings;
+  status: 'stopped' | 'starting' | 'playing';
+}
+
+interface MetronomeActions {
+  hydrate: () => Promise<void>;
+  startPlayback: () => Promise<void>;
+  stopPlayback: () => void;
+  changeSettings: (changes: Partial<MetronomeSettings>) => void;
+  /** Like `changeSettings` for a drag or a hold: commits are throttled until `commitSettings`. */
+  adjustSettings: (changes: Partial<MetronomeSettings>) => void;
+  /** Passes the current settings to the engine, the notification and storage. */
+  commitSettings: () => void;
+  /** Replaces all settings. A running metronome switches to them on its next bar. */
+  replaceSettings: (settings: MetronomeSettings) => void;
+  /** Reads the audio clock. The beat is not store state, so that it re-renders no subscriber. */
+  getBeatPosition: () => BeatPosition | null;
+}
+
+export type MetronomeStore = StoreApi<MetronomeState & MetronomeActions>;
+
+interface Dependencies {
+  audioSession: AudioSession;
+  records: Records;
+  toast: ToastStore;
+}
+
+export function createMetronomeStore(dependencies: Dependencies): MetronomeStore {
+  const { audioSession, records, toast } = dependencies;
+  const settingsRecord = records.open(metronomeSettingsRecord);
+  let engine: MetronomeEngine | undefined;
+
+  return createStore((set, get) => {
+    const audioClient = audioSession.registerClient('metronome', { onInterrupt: stopEngine });
+    const commitSettingsThrottled = throttle(commitSettings, COMMIT_INTERVAL_MS);
+
+    function stopEngine() {
+      engine?.stop();
+      set({ status: 'stopped' });
+    }
+
+    function updateNotification() {
+      const { settings } = get();
+      audioClient.setNotificationText({
+        title: 'Metronome',
+        subtitle: `${settings.bpm} BPM in ${formatTimeSignature(settings)}`,
+      });
+    }
+
+    function mergeSettings(changes: Partial<MetronomeSettings>) {
+      set({ settings: { ...get().settings, ...changes } });
+      if (changes.volume !== undefined) engine?.setVolume(changes.volume);
+    }
+
+    function commitSettings() {
+      engine?.changePattern(get().settings);
+      updateNotification();
+      void settingsRecord.save(get().settings);
+    }
+
+    return {
+      settings: DEFAULT_METRONOME_SETTINGS,
+      status: 'stopped',
+
+      async hydrate() {
+        const { value: settings } = await settingsRecord.load();
+        set({ settings });
+      },
+
+      async startPlayback() {
+        if (get().status !== 'stopped') return;
+        set({ status: 'starting' });
+        try {
+          updateNotification();
+          const isActive = await audioClient.activate();
+          if (!isActive || get().status !== 'starting') return;
+
+          engine ??= createMetronomeEngine(audioSession.getContext());
+          engine.start(get().settings);
+          set({ status: 'playing' });
+        } catch (error) {
+          logFailure('start the metronome', error);
+          get().stopPlayback();
+          toast.getState().showError('Couldn’t start the sound. End any call and try again.');
+        }
+      },
+
+      stopPlayback() {
+        stopEngine();
+        audioClient.deactivate();
+      },
+
+      changeSettings(changes) {
+        mergeSettings(changes);
+        commitSettings();
+      },
+
+      adjustSettings(changes) {
+        mergeSettings(changes);
+        commitSettingsThrottled();
+      },
+
+      commitSettings,
+
+      replaceSettings(settings) {
+        engine?.replacePattern(settings);
+        get().changeSettings(settings);
+      },
+
+      getBeatPosition: () => engine?.getBeatPosition() ?? null,
+    };
+  });
+}
