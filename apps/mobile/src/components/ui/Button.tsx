@@ -1,0 +1,81 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { ActivityIndicator, View, type TouchableOpacityProps } from 'react-native';
+import { radii, spacing } from '@/theme/tokens';
+import { createThemedStyles, useTheme } from '@/theme/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const LABEL_COLORS = {
+  primary: 'onAccentFill',
+  secondary: 'textPrimary',
+  outlined: 'textPrimary',
+  text: 'accent',
+  destructive: 'error',
+} as const;
+
+const SIZES = {
+  small: { minHeight: 36, iconSize: 16, gap: spacing.sm, textVariant: 'detail' },
+  medium: { minHeight: 44, iconSize: 20, gap: spacing.md, textVariant: 'rowTitle' },
+  large: { minHeight: 52, iconSize: 20, gap: spacing.md, textVariant: 'sectionTitle' },
+  extraLarge: { minHeight: 64, iconSize: 20, gap: spacing.md, textVariant: 'sectionTitle' },
+} as const;
+
+export type ButtonSize = keyof typeof SIZES;
+
+export interface ButtonProps extends Omit<TouchableOpacityProps, 'children'> {
+  label: string;
+  variant?: keyof typeof LABEL_COLORS;
+  size?: ButtonSize;
+  icon?: LucideIcon;
+  iconFilled?: boolean;
+  trailingIcon?: LucideIcon;
+  /** Shows a spinner instead of `icon` and ignores presses. */
+  loading?: boolean;
+}
+
+export function Button({
+  label,
+  variant = 'secondary',
+  size = 'medium',
+  icon,
+  iconFilled,
+  trailingIcon,
+  loading = false,
+  onPress,
+  ...props
+}: ButtonProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { minHeight, iconSize, gap, textVariant } = SIZES[size];
+  const color = LABEL_COLORS[variant];
+
+  return (
+    <Touchable aria-busy={loading} onPress={loading ? undefined : onPress} {...props}>
+      <View style={[styles.pill, styles[variant], { minHeight, gap }]}>
+        {loading && <ActivityIndicator aria-hidden color={colors[color]} />}
+        {icon && !loading && <Icon icon={icon} color={color} size={iconSize} filled={iconFilled} />}
+        <Text variant={textVariant} weight="semiBold" color={color} tabular style={styles.label}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon icon={trailingIcon} color={color} size={iconSize} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.block,
+    borderRadius: radii.pill,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+  primary: { backgroundColor: colors.accentFill },
+  secondary: { backgroundColor: colors.containerHigh },
+  outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.divider },
+  text: { paddingHorizontal: 0 },
+  destructive: { backgroundColor: colors.errorContainer },
+}));

@@ -1,0 +1,14 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+/** Returns a view's size, null until it is measured, and the `onLayout` handler that measures it. */
+export function useLayoutSize() {
+  const [size, setSize] = useState<{ width: number; height: number } | null>(null);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A view on a hidden screen can measure as empty; its last size applies when it returns.
+    if (layout.width > 0) setSize(layout);
+  }
+
+  return [size, handleLayout] as const;
+}
