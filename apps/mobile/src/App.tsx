@@ -1,0 +1,37 @@
+import { useEffect, useState, type ComponentType } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { OverlayHost } from '@/components/overlay/OverlayHost';
+import { StoresContext } from '@/hooks/useAppStore';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import type { Services } from '@/services/Services';
+import { createStores, hydrateStores } from '@/stores/createStores';
+import { useTheme } from '@/theme/useTheme';
+
+/** Builds the stores on `services` and returns the app's root component. */
+export function createApp(services: Services): ComponentType {
+  const stores = createStores(services);
+  const hydration = hydrateStores(stores);
+
+  return function App() {
+    const { isDark, colors } = useTheme();
+    const [isHydrated, setIsHydrated] = useState(false);
+
+    useEffect(() => {
+      void hydration.then(() => setIsHydrated(true));
+    }, []);
+
+    return (
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StoresContext value={stores}>
+            {isHydrated && <RootNavigator />}
+            <OverlayHost />
+          </StoresContext>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}

@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useBeatPosition } from '@/hooks/useBeatPosition';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { spacing } from '@/theme/tokens';
+import { BeatCell } from './BeatCell';
+import { listBeatCells } from './beatCells';
+import type { MetronomeLayout } from './metronomeLayout';
+import { StatusLine } from './StatusLine';
+
+/** The status line and the row of beats. Nothing else re-renders on a beat. */
+export function BeatIndicator({ layout }: { layout: MetronomeLayout }) {
+  const { isCompact, indicatorHeight } = layout;
+  const settings = useAppStore('metronome', (state) => state.settings);
+  const position = useBeatPosition();
+  const [size, handleLayout] = useLayoutSize();
+  // While a change waits for its beat or bar, the row shows what is audible.
+  const { beatsPerBar, subdivision } = position?.pattern ?? settings;
+
+  return (
+    <View style={{ gap: isCompact ? spacing.xs : spacing.lg }}>
+      <StatusLine position={position} bpm={settings.bpm} isCompact={isCompact} />
+      <View aria-hidden onLayout={handleLayout} style={{ height: indicatorHeight }}>
+        {size && (
+          <Svg width={size.width} height={indicatorHeight}>
+            {listBeatCells(beatsPerBar, position, size.width).map((cell) => (
+              <BeatCell
+                key={cell.beatIndex}
+                {...cell}
+                rowHeight={indicatorHeight}
+                subdivision={subdivision}
+                isCompact={isCompact}
+              />
+            ))}
+          </Svg>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { MetronomeSettings } from '@tactwell/core/metronome';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { CappedFontScale, Text } from '@/components/ui/Text';
+import { radii, spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/useTheme';
+import { describeClickOptions } from './settingLabels';
+
+interface ClickOptionsSummaryProps {
+  settings: MetronomeSettings;
+  isCompact: boolean;
+}
+
+export function ClickOptionsSummary({ settings, isCompact }: ClickOptionsSummaryProps) {
+  const styles = useStyles();
+  return (
+    <CappedFontScale>
+      <Card style={[styles.card, { minHeight: isCompact ? 48 : 60 }]}>
+        {describeClickOptions(settings).map(({ caption, value }, index) => (
+          <View key={caption} style={[styles.option, index > 0 && styles.divided]}>
+            <Text variant="label" color="textTertiary" numberOfLines={1}>
+              {caption}
+            </Text>
+            <Text
+              variant={isCompact ? 'detail' : 'body'}
+              weight="semiBold"
+              color="accent"
+              tabular
+              numberOfLines={1}
+            >
+              {value}
+            </Text>
+          </View>
+        ))}
+      </Card>
+    </CappedFontScale>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.tile },
+  option: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingHorizontal: spacing.xxs },
+  divided: { borderLeftWidth: 1, borderColor: colors.divider },
+}));

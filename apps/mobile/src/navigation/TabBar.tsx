@@ -1,0 +1,71 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Metronome from 'lucide-react-native/icons/metronome';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { CappedFontScale, Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { TabParamList } from '@/routes';
+import { radii, sizes, spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/useTheme';
+
+const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
+  Metronome,
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+
+  return (
+    <CappedFontScale>
+      <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map(({ key, name }, index) => {
+            const isSelected = index === state.index;
+            const color = isSelected ? 'accent' : 'textSecondary';
+            return (
+              <Touchable
+                key={key}
+                accessibilityRole="tab"
+                aria-selected={isSelected}
+                onPress={() => navigation.navigate(name)}
+                style={styles.tab}
+              >
+                <View style={[styles.iconPill, isSelected && styles.selectedIconPill]}>
+                  <Icon
+                    icon={TAB_ICONS[name as keyof TabParamList]}
+                    color={color}
+                    size={sizes.barIcon}
+                  />
+                </View>
+                <Text variant="label" weight={isSelected ? 'bold' : 'medium'} color={color}>
+                  {name}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+    </CappedFontScale>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  tabs: { width: '100%', maxWidth: sizes.maxContentWidth, height: 63, flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', gap: spacing.xxs },
+  iconPill: {
+    width: 56,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  selectedIconPill: { backgroundColor: colors.accentContainer },
+}));
