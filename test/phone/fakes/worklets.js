@@ -1,0 +1,5 @@
+import { jest } from '@jest/globals';
+
+jest.mock('react-native-worklets', () =>
+  jest.requireActual('react-native-worklets/lib/module/mock'),
+);
