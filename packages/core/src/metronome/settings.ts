@@ -25,6 +25,7 @@ export const metronomeSettingsSchema = z.object({
 export type MetronomeSettings = z.infer<typeof metronomeSettingsSchema>;
 export type ClickSound = MetronomeSettings['clickSound'];
 export type Subdivision = MetronomeSettings['subdivision'];
+export type TimeSignature = Pick<MetronomeSettings, 'beatsPerBar' | 'beatUnit'>;
 export type CountInBars = MetronomeSettings['countInBars'];
 
 export const DEFAULT_METRONOME_SETTINGS: MetronomeSettings = {
@@ -71,6 +72,6 @@ export function clampBpm(bpm: number): number {
   return clamp(Math.round(bpm), MIN_BPM, MAX_BPM);
 }
 
-export function formatTimeSignature({ beatsPerBar, beatUnit }: ClickPattern): string {
+export function formatTimeSignature({ beatsPerBar, beatUnit }: TimeSignature): string {
   return `${beatsPerBar}/${beatUnit}`;
 }

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
+import { useShallow } from 'zustand/react/shallow';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useBeatPosition } from '@/hooks/useBeatPosition';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -12,7 +13,10 @@ import { StatusLine } from './StatusLine';
 /** The status line and the row of beats. Nothing else re-renders on a beat. */
 export function BeatIndicator({ layout }: { layout: MetronomeLayout }) {
   const { isCompact, indicatorHeight } = layout;
-  const settings = useAppStore('metronome', (state) => state.settings);
+  const settings = useAppStore(
+    'metronome',
+    useShallow(({ settings: { beatsPerBar, subdivision } }) => ({ beatsPerBar, subdivision })),
+  );
   const position = useBeatPosition();
   const [size, handleLayout] = useLayoutSize();
   // While a change waits for its beat or bar, the row shows what is audible.
@@ -20,7 +24,7 @@ export function BeatIndicator({ layout }: { layout: MetronomeLayout }) {
 
   return (
     <View style={{ gap: isCompact ? spacing.xs : spacing.lg }}>
-      <StatusLine position={position} bpm={settings.bpm} isCompact={isCompact} />
+      <StatusLine position={position} isCompact={isCompact} />
       <View aria-hidden onLayout={handleLayout} style={{ height: indicatorHeight }}>
         {size && (
           <Svg width={size.width} height={indicatorHeight}>

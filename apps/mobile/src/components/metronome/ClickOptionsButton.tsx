@@ -1,3 +1,4 @@
+import { useShallow } from 'zustand/react/shallow';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAppStore } from '@/hooks/useAppStore';
 import { ClickOptionsSheet } from './ClickOptionsSheet';
@@ -5,16 +6,21 @@ import { ClickOptionsSummary } from './ClickOptionsSummary';
 import { describeClickOptions } from './settingLabels';
 
 export function ClickOptionsButton({ isCompact }: { isCompact: boolean }) {
-  const settings = useAppStore('metronome', (state) => state.settings);
+  const options = useAppStore(
+    'metronome',
+    useShallow(({ settings: { bpm, ...clickOptions } }) => clickOptions),
+  );
   const openOverlay = useAppStore('overlay', (state) => state.openOverlay);
-  const options = describeClickOptions(settings).map(({ caption, value }) => `${caption} ${value}`);
+  const descriptions = describeClickOptions(options).map(
+    ({ caption, value }) => `${caption} ${value}`,
+  );
 
   return (
     <Touchable
-      aria-label={`Click options: ${options.join(', ')}`}
+      aria-label={`Click options: ${descriptions.join(', ')}`}
       onPress={() => openOverlay(<ClickOptionsSheet />)}
     >
-      <ClickOptionsSummary settings={settings} isCompact={isCompact} />
+      <ClickOptionsSummary options={options} isCompact={isCompact} />
     </Touchable>
   );
 }

@@ -1,22 +1,21 @@
-import type { MetronomeSettings } from '@tactwell/core/metronome';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { CappedFontScale, Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
-import { describeClickOptions } from './settingLabels';
+import { describeClickOptions, type ClickOptions } from './settingLabels';
 
 interface ClickOptionsSummaryProps {
-  settings: MetronomeSettings;
+  options: ClickOptions;
   isCompact: boolean;
 }
 
-export function ClickOptionsSummary({ settings, isCompact }: ClickOptionsSummaryProps) {
+export function ClickOptionsSummary({ options, isCompact }: ClickOptionsSummaryProps) {
   const styles = useStyles();
   return (
     <CappedFontScale>
       <Card style={[styles.card, { minHeight: isCompact ? 48 : 60 }]}>
-        {describeClickOptions(settings).map(({ caption, value }, index) => (
+        {describeClickOptions(options).map(({ caption, value }, index) => (
           <View key={caption} style={[styles.option, index > 0 && styles.divided]}>
             <Text variant="label" color="textTertiary" numberOfLines={1}>
               {caption}

@@ -1,12 +1,12 @@
 import { getTempoMarking, type BeatPosition } from '@tactwell/core/metronome';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { useAppStore } from '@/hooks/useAppStore';
 import { radii, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
 interface StatusLineProps {
   position: BeatPosition | null;
-  bpm: number;
   isCompact: boolean;
 }
 
@@ -19,8 +19,9 @@ function describePosition(position: BeatPosition | null) {
     : ({ phase: 'countIn', text: `Count-in ${barNumber} of ${position.countInBarCount}` } as const);
 }
 
-export function StatusLine({ position, bpm, isCompact }: StatusLineProps) {
+export function StatusLine({ position, isCompact }: StatusLineProps) {
   const styles = useStyles();
+  const tempoMarking = useAppStore('metronome', (state) => getTempoMarking(state.settings.bpm));
   const { phase, text } = describePosition(position);
   const variant = isCompact ? 'detail' : 'body';
 
@@ -39,7 +40,7 @@ export function StatusLine({ position, bpm, isCompact }: StatusLineProps) {
         {text}
       </Text>
       <Text variant={variant} color="textSecondary">
-        {getTempoMarking(bpm)}
+        {tempoMarking}
       </Text>
     </View>
   );

@@ -4,23 +4,29 @@ import { useAppStore } from '@/hooks/useAppStore';
 import type { MetronomeLayout } from './metronomeLayout';
 import { TempoStepButton } from './TempoStepButton';
 
-export function TempoReadout({ layout }: { layout: MetronomeLayout }) {
+function BpmNumeral({ size }: { size: number }) {
   const bpm = useAppStore('metronome', (state) => state.settings.bpm);
+  return (
+    <Text
+      testID="bpm"
+      weight="semiBold"
+      tabular
+      allowFontScaling={false}
+      style={[styles.numeral, { fontSize: size, lineHeight: size }]}
+    >
+      {bpm}
+    </Text>
+  );
+}
+
+export function TempoReadout({ layout }: { layout: MetronomeLayout }) {
   const { numeralSize, stepButtonSize } = layout;
 
   return (
     <View style={styles.row}>
       <TempoStepButton direction="decrease" size={stepButtonSize} />
       <View accessible style={styles.readout}>
-        <Text
-          testID="bpm"
-          weight="semiBold"
-          tabular
-          allowFontScaling={false}
-          style={[styles.numeral, { fontSize: numeralSize, lineHeight: numeralSize }]}
-        >
-          {bpm}
-        </Text>
+        <BpmNumeral size={numeralSize} />
         <Text variant="label" weight="semiBold" color="textTertiary" style={styles.unit}>
           BPM
         </Text>

@@ -23,13 +23,14 @@ export const CLICK_SOUND_LABELS: Record<ClickSound, string> = {
 
 export const COUNT_IN_LABELS: Record<CountInBars, string> = { 0: 'Off', 1: '1 bar', 2: '2 bars' };
 
-/** Returns every setting except the tempo, as text. */
-export function describeClickOptions(settings: MetronomeSettings) {
+export type ClickOptions = Omit<MetronomeSettings, 'bpm'>;
+
+export function describeClickOptions(options: ClickOptions) {
   return [
-    { caption: 'Time', value: formatTimeSignature(settings) },
-    { caption: 'Subdivision', value: SUBDIVISION_LABELS[settings.subdivision] },
-    { caption: 'Sound', value: CLICK_SOUND_LABELS[settings.clickSound] },
-    { caption: 'Count-in', value: COUNT_IN_LABELS[settings.countInBars] },
-    { caption: 'Volume', value: formatVolume(settings.volume) },
+    { caption: 'Time', value: formatTimeSignature(options) },
+    { caption: 'Subdivision', value: SUBDIVISION_LABELS[options.subdivision] },
+    { caption: 'Sound', value: CLICK_SOUND_LABELS[options.clickSound] },
+    { caption: 'Count-in', value: COUNT_IN_LABELS[options.countInBars] },
+    { caption: 'Volume', value: formatVolume(options.volume) },
   ];
 }

@@ -35,7 +35,7 @@ export function PresetSheet({ preset }: { preset: Preset }) {
         <Text color="textSecondary" tabular>
           Saved at {settings.bpm} BPM
         </Text>
-        <ClickOptionsSummary settings={settings} isCompact />
+        <ClickOptionsSummary options={settings} isCompact />
       </View>
       {isEdited && (
         <>

@@ -1,17 +1,11 @@
 import { clamp } from '@tactwell/core/math';
 import { View, type AccessibilityActionEvent, type StyleProp, type ViewStyle } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { radii, sizes } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
+import { SliderTouchArea } from './SliderTouchArea';
 
-/** Horizontal movement that starts a drag. Until then, a surrounding list may take the touch. */
-const DRAG_THRESHOLD = 4;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface SliderProps {
@@ -65,41 +59,34 @@ export function Slider({
     commitValue(clamp(value + direction * accessibilityStep, min, max));
   }
 
-  const drag = usePanGesture({
-    runOnJS: true,
-    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    onUpdate: ({ x }) => onChange(getValueAt(x)),
-    onDeactivate: ({ x }) => commitValue(getValueAt(x)),
-  });
-  const tap = useTapGesture({ runOnJS: true, onActivate: ({ x }) => commitValue(getValueAt(x)) });
-  const gesture = useCompetingGestures(drag, tap);
+  const handleDrag = useLatestCallback((x: number) => onChange(getValueAt(x)));
+  const handleRelease = useLatestCallback((x: number) => commitValue(getValueAt(x)));
 
   return (
-    <GestureDetector gesture={gesture}>
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      aria-valuetext={valueText}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+      onLayout={handleLayout}
+      style={[styles.slider, style]}
+    >
+      <View style={[styles.track, { marginHorizontal: thumbSize / 2 }]} />
+      {!inactive && <View style={[styles.fill, { left: thumbSize / 2, width: thumbOffset }]} />}
       <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuemin={min}
-        aria-valuemax={max}
-        aria-valuenow={value}
-        aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
-        onLayout={handleLayout}
-        style={[styles.slider, style]}
-      >
-        <View style={[styles.track, { marginHorizontal: thumbSize / 2 }]} />
-        {!inactive && <View style={[styles.fill, { left: thumbSize / 2, width: thumbOffset }]} />}
-        <View
-          style={[
-            styles.thumb,
-            inactive && styles.inactiveThumb,
-            { left: thumbOffset, width: thumbSize, height: thumbSize },
-          ]}
-        />
-      </View>
-    </GestureDetector>
+        style={[
+          styles.thumb,
+          inactive && styles.inactiveThumb,
+          { left: thumbOffset, width: thumbSize, height: thumbSize },
+        ]}
+      />
+      <SliderTouchArea onDrag={handleDrag} onRelease={handleRelease} />
+    </View>
   );
 }
 

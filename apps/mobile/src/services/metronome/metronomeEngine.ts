@@ -21,6 +21,7 @@ const START_LEAD_SECONDS = 0.05;
 const STOP_LEAD_SECONDS = 0.005;
 /** A segment stops this long before the next one starts, in the silence that precedes a beat. */
 const HANDOVER_GAP_SECONDS = 0.002;
+const DISPLAY_LEAD_SECONDS = 1 / 60;
 const VOLUME_TIME_CONSTANT_SECONDS = 0.005;
 
 export interface MetronomeEngine {
@@ -32,6 +33,7 @@ export interface MetronomeEngine {
   /** Discards pending changes and plays the pattern of `settings` from the next bar. */
   replacePattern(settings: MetronomeSettings): void;
   setVolume(volume: number): void;
+  /** Returns the beat that will be current when the display frame being drawn is shown. */
   getBeatPosition(): BeatPosition | null;
 }
 
@@ -147,6 +149,8 @@ export function createMetronomeEngine(context: BaseAudioContext): MetronomeEngin
       if (!timeline) return;
       volumeNode.gain.setTargetAtTime(volume, context.currentTime, VOLUME_TIME_CONSTANT_SECONDS);
     },
-    getBeatPosition: () => timeline && getBeatPosition(timeline, getCurrentFrame(context)),
+    getBeatPosition: () =>
+      timeline &&
+      getBeatPosition(timeline, getCurrentFrame(context) + toFrames(DISPLAY_LEAD_SECONDS)),
   };
 }
