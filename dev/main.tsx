@@ -4,10 +4,20 @@ import { createRoot } from 'react-dom/client';
 import { AudioContext } from 'react-native-audio-api';
 import { createApp } from '@/App';
 import { DATABASE_NAME } from '@/services/records/KeyValueStorage';
+import { privacyUrl, termsUrl } from '../apps/mobile/config.json';
+import { version } from '../apps/mobile/package.json';
 import { AudioPanel } from './audio/AudioPanel';
 import { createSimulatedAudioPlatform } from './audio/simulatedAudioPlatform';
+import { createLibraryStandIns } from './library/createLibraryStandIns';
+import { createBrowserSongPlayer } from './player/browserSongPlayer';
+import { createRecognitionStandIns } from './recognition/createRecognitionStandIns';
+import { PermissionsPanel } from './system/PermissionsPanel';
+import { simulatedPermissions } from './system/simulatedPermissions';
 import './fonts.css';
 import './preview.css';
+
+/** Defined by vite.config.ts. */
+declare const __API_URL__: string;
 
 function renderInto(elementId: string, node: ReactNode): void {
   const element = document.getElementById(elementId);
@@ -15,13 +25,35 @@ function renderInto(elementId: string, node: ReactNode): void {
   createRoot(element).render(node);
 }
 
+function openInNewTab(url: string): Promise<void> {
+  window.open(url, '_blank', 'noopener');
+  return Promise.resolve();
+}
+
 const audioPlatform = createSimulatedAudioPlatform(() => new AudioContext());
+const library = createLibraryStandIns();
+const recognition = createRecognitionStandIns(__API_URL__);
 
 const App = createApp({
+  config: { version, apiUrl: __API_URL__, termsUrl, privacyUrl },
   storage: createAsyncStorage(DATABASE_NAME),
   audioPlatform,
+  songPlayer: createBrowserSongPlayer(audioPlatform),
+  permissions: simulatedPermissions,
+  openInAppBrowser: openInNewTab,
   createId: () => crypto.randomUUID(),
+  getCurrentDate: () => new Date(),
+  ...library.services,
+  ...recognition.services,
 });
 
 renderInto('root', <App />);
-renderInto('panel', <AudioPanel audioPlatform={audioPlatform} />);
+renderInto(
+  'panel',
+  <>
+    <AudioPanel audioPlatform={audioPlatform} />
+    <PermissionsPanel />
+    {library.panel}
+    {recognition.panel}
+  </>,
+);

@@ -29,7 +29,11 @@ const address = { host: '127.0.0.1', port: Number(process.env.PORT ?? 5173), str
 
 export default defineConfig(({ mode }) => ({
   plugins: [react(), workletsPlugin],
-  define: { __DEV__: String(mode !== 'production'), global: 'globalThis' },
+  define: {
+    __API_URL__: JSON.stringify(`http://127.0.0.1:${process.env.API_PORT ?? 8787}`),
+    __DEV__: String(mode !== 'production'),
+    global: 'globalThis',
+  },
   resolve: {
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },

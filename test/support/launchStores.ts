@@ -1,18 +1,32 @@
 import { randomUUID } from 'node:crypto';
-import { createStores, hydrateStores } from '@/stores/createStores';
+import { vi } from 'vitest';
+import { createStores } from '@/stores/createStores';
+import { hydrateStores } from '@/stores/hydrateStores';
 import { createSimulatedAudioPlatform } from '@dev/audio/simulatedAudioPlatform.ts';
+import { createLibraryFakes } from '../library/createLibraryFakes.ts';
+import { createFakeSongPlayer } from '../player/fakeSongPlayer.ts';
+import { createRecognitionFakes } from '../recognition/createRecognitionFakes.ts';
 import { createMemoryStorage } from './memoryStorage.ts';
 import { createOfflineAudio } from './offlineAudio.ts';
 
 /** Launches the app without its screens. Pass an earlier launch's `storage` to relaunch. */
 export async function launchStores({ audio = createOfflineAudio(), ...serviceOverrides } = {}) {
+  const audioPlatform = createSimulatedAudioPlatform(() => audio.context);
   const services = {
+    config: { apiUrl: 'https://api.tactwell.invalid' },
     storage: createMemoryStorage(),
-    audioPlatform: createSimulatedAudioPlatform(() => audio.context),
+    audioPlatform,
+    songPlayer: createFakeSongPlayer(audioPlatform),
+    permissions: { requestPermission: vi.fn(async () => true) },
+    openInAppBrowser: vi.fn(async () => {}),
     createId: randomUUID,
+    getCurrentDate: () => new Date(),
+    ...createLibraryFakes(),
+    ...createRecognitionFakes(),
     ...serviceOverrides,
   };
   const stores = createStores(services);
-  await hydrateStores(stores);
+  await hydrateStores(stores, 'hydrate');
+  await hydrateStores(stores, 'hydrateDeferred');
   return { ...services, ...stores, audio };
 }

@@ -6,13 +6,22 @@ import { OverlayHost } from '@/components/overlay/OverlayHost';
 import { StoresContext } from '@/hooks/useAppStore';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/Services';
-import { createStores, hydrateStores } from '@/stores/createStores';
+import { createStores } from '@/stores/createStores';
+import { hydrateStores } from '@/stores/hydrateStores';
 import { useTheme } from '@/theme/useTheme';
 
 /** Builds the stores on `services` and returns the app's root component. */
 export function createApp(services: Services): ComponentType {
   const stores = createStores(services);
-  const hydration = hydrateStores(stores);
+  const hydration = hydrateStores(stores, 'hydrate');
+  let deferredHydration: Promise<void> | undefined;
+
+  // Android can mount the root again in the same process, so this may be called more than once.
+  function handleNavigationReady() {
+    requestAnimationFrame(() => {
+      deferredHydration ??= hydrateStores(stores, 'hydrateDeferred');
+    });
+  }
 
   return function App() {
     const { isDark, colors } = useTheme();
@@ -27,7 +36,7 @@ export function createApp(services: Services): ComponentType {
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StoresContext value={stores}>
-            {isHydrated && <RootNavigator />}
+            {isHydrated && <RootNavigator onReady={handleNavigationReady} />}
             <OverlayHost />
           </StoresContext>
         </SafeAreaProvider>

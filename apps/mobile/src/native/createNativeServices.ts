@@ -1,8 +1,26 @@
+import { getVersion } from 'react-native-device-info';
 import type { Services } from '@/services/Services';
-import { audioPlatform } from './audioPlatform';
+import { audioPlatform } from './audio/audioPlatform';
+import { buildConfig } from './buildConfig';
 import { createId } from './createId';
 import { createStorage } from './createStorage';
+import { openInAppBrowser } from './inAppBrowser';
+import { createLibraryServices } from './library/createLibraryServices';
+import { permissions } from './permissions';
+import { createNativeSongPlayer } from './player/nativeSongPlayer';
+import { createRecognitionServices } from './recognition/createRecognitionServices';
 
 export function createNativeServices(): Services {
-  return { storage: createStorage(), audioPlatform, createId };
+  return {
+    config: { ...buildConfig, version: getVersion() },
+    storage: createStorage(),
+    audioPlatform,
+    songPlayer: createNativeSongPlayer(),
+    permissions,
+    openInAppBrowser,
+    createId,
+    getCurrentDate: () => new Date(),
+    ...createLibraryServices(),
+    ...createRecognitionServices(),
+  };
 }

@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { ScreenErrorBoundary } from '@/components/ui/ScreenErrorBoundary';
 import type { StackParamList } from '@/routes';
+import { HistoryScreen } from '@/screens/HistoryScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
 import { useTheme } from '@/theme/useTheme';
 import { TabNavigator } from './TabNavigator';
 
@@ -16,14 +18,20 @@ function useNavigationTheme() {
   }, [isDark, colors]);
 }
 
-export function RootNavigator() {
+export function RootNavigator({ onReady }: { onReady: () => void }) {
   return (
-    <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}
+      onReady={onReady}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

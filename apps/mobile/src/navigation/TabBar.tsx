@@ -1,6 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Metronome from 'lucide-react-native/icons/metronome';
+import Music from 'lucide-react-native/icons/music';
+import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { CappedFontScale, Text } from '@/components/ui/Text';
@@ -10,6 +13,9 @@ import { radii, sizes, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
 const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
+  Music,
+  Recognize: AudioLines,
+  Noise: Waves,
   Metronome,
 };
 

@@ -1,7 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { ScreenErrorBoundary } from '@/components/ui/ScreenErrorBoundary';
 import type { TabParamList } from '@/routes';
 import { MetronomeScreen } from '@/screens/MetronomeScreen';
+import { MusicScreen } from '@/screens/MusicScreen';
+import { NoiseScreen } from '@/screens/NoiseScreen';
+import { RecognizeScreen } from '@/screens/RecognizeScreen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -13,8 +17,16 @@ export function TabNavigator() {
       backBehavior="initialRoute"
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <MiniPlayer />
+          <TabBar {...props} />
+        </>
+      )}
     >
+      <Tab.Screen name="Music" component={MusicScreen} />
+      <Tab.Screen name="Recognize" component={RecognizeScreen} />
+      <Tab.Screen name="Noise" component={NoiseScreen} />
       <Tab.Screen name="Metronome" component={MetronomeScreen} />
     </Tab.Navigator>
   );

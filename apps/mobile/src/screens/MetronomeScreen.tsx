@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { TabScreen } from '@/components/layout/TabScreen';
 import { ClickOptionsButton } from '@/components/metronome/ClickOptionsButton';
 import { getMetronomeLayout } from '@/components/metronome/metronomeLayout';
 import { StartStopButton } from '@/components/metronome/StartStopButton';
@@ -6,8 +7,6 @@ import { TapButton } from '@/components/metronome/TapButton';
 import { TempoCard } from '@/components/metronome/TempoCard';
 import { PresetRow } from '@/components/presets/PresetRow';
 import { SavePresetButton } from '@/components/presets/SavePresetButton';
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
 import { CappedFontScale } from '@/components/ui/Text';
 import { TransportBar } from '@/components/ui/TransportBar';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -18,10 +17,7 @@ export function MetronomeScreen() {
   const layout = bodySize && getMetronomeLayout(bodySize.height);
 
   return (
-    <Screen>
-      <Header title="Metronome">
-        <SavePresetButton />
-      </Header>
+    <TabScreen title="Metronome" headerAction={<SavePresetButton />}>
       <View onLayout={handleBodyLayout} style={styles.body}>
         {layout && (
           <CappedFontScale>
@@ -41,7 +37,7 @@ export function MetronomeScreen() {
           </CappedFontScale>
         )}
       </View>
-    </Screen>
+    </TabScreen>
   );
 }
 

@@ -1,10 +1,21 @@
+import type { AppConfig } from './AppConfig';
 import type { AudioPlatform } from './audio/AudioPlatform';
+import type { LibraryServices } from './library/LibraryServices';
+import type { Permissions } from './Permissions';
+import type { SongPlayer } from './player/SongPlayer';
+import type { RecognitionServices } from './recognition/RecognitionServices';
 import type { KeyValueStorage } from './records/KeyValueStorage';
 
 /** Everything the app needs from its host. Each entry point builds its own. */
-export interface Services {
+export interface Services extends LibraryServices, RecognitionServices {
+  config: AppConfig;
   storage: KeyValueStorage;
   audioPlatform: AudioPlatform;
+  songPlayer: SongPlayer;
+  permissions: Permissions;
+  /** Opens an https `url` in the in-app browser. */
+  openInAppBrowser: (url: string) => Promise<void>;
   /** Returns a version 4 UUID. */
   createId: () => string;
+  getCurrentDate: () => Date;
 }

@@ -2,16 +2,21 @@ import { createAudioSession } from '@/services/audio/audioSession';
 import { getRecordErrorMessage } from '@/services/records/recordErrorMessage';
 import { createRecords } from '@/services/records/records';
 import type { Services } from '@/services/Services';
-import { createMetronomeStore } from './metronomeStore';
+import { createLibraryStores } from './library/createLibraryStores';
+import { createMetronomeStores } from './metronome/createMetronomeStores';
+import { createMixerStores } from './mixer/createMixerStores';
 import { createOverlayStore } from './overlayStore';
-import { createPresetStore } from './presetStore';
+import { createUsageStore } from './plan/usageStore';
+import { createPlayerStores } from './player/createPlayerStores';
+import { createRecognitionStores } from './recognition/createRecognitionStores';
+import { createSystemStore } from './systemStore';
 import { createToastStore } from './toastStore';
 
 export type Stores = ReturnType<typeof createStores>;
 
 /** Stores exist outside React, so lock-screen commands reach the same actions as the buttons. */
 export function createStores(services: Services) {
-  const { storage, audioPlatform, createId } = services;
+  const { storage, audioPlatform, createId, getCurrentDate } = services;
   const toast = createToastStore();
   const audioSession = createAudioSession(audioPlatform);
   const records = createRecords({
@@ -19,13 +24,19 @@ export function createStores(services: Services) {
     createId,
     onError: (error) => toast.getState().showError(getRecordErrorMessage(error)),
   });
+  const usage = createUsageStore({ records, getCurrentDate, isVip: () => false });
 
-  const metronome = createMetronomeStore({ audioSession, records, toast });
-  const presets = createPresetStore({ records, metronome, createId });
-  return { toast, overlay: createOverlayStore(), metronome, presets };
-}
-
-/** Loads the records that the first screen shows. */
-export async function hydrateStores({ metronome, presets }: Stores): Promise<void> {
-  await Promise.all([metronome, presets].map((store) => store.getState().hydrate()));
+  const dependencies = { services, records, audioSession, usage, toast };
+  const libraryStores = createLibraryStores(dependencies);
+  return {
+    toast,
+    overlay: createOverlayStore(),
+    usage,
+    system: createSystemStore(dependencies),
+    ...createMetronomeStores(dependencies),
+    ...libraryStores,
+    ...createPlayerStores(dependencies, libraryStores),
+    ...createMixerStores(dependencies),
+    ...createRecognitionStores(dependencies),
+  };
 }

@@ -16,6 +16,8 @@ import { createAudioOutput } from './audioOutput';
 import type { AudioPlatform } from './AudioPlatform';
 import { createNotificationUpdater, type NotificationText } from './playbackNotification';
 
+export const AUDIO_START_ERROR_MESSAGE = 'Couldn’t start the sound. End any call and try again.';
+
 /** On iOS both audio libraries report each remote command. Reports this close are one press. */
 const DUPLICATE_COMMAND_WINDOW_MS = 300;
 

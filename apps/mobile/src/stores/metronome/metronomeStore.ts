@@ -7,11 +7,10 @@ import {
 } from '@tactwell/core/metronome';
 import throttle from 'throttleit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { AudioSession } from '@/services/audio/audioSession';
+import { AUDIO_START_ERROR_MESSAGE } from '@/services/audio/audioSession';
 import { logFailure } from '@/services/logging';
 import { createMetronomeEngine, type MetronomeEngine } from '@/services/metronome/metronomeEngine';
-import type { Records } from '@/services/records/records';
-import type { ToastStore } from './toastStore';
+import type { StoreDependencies } from '../StoreDependencies';
 
 const COMMIT_INTERVAL_MS = 250;
 
@@ -37,20 +36,33 @@ interface MetronomeActions {
 
 export type MetronomeStore = StoreApi<MetronomeState & MetronomeActions>;
 
-interface Dependencies {
-  audioSession: AudioSession;
-  records: Records;
-  toast: ToastStore;
-}
-
-export function createMetronomeStore(dependencies: Dependencies): MetronomeStore {
-  const { audioSession, records, toast } = dependencies;
+export function createMetronomeStore(dependencies: StoreDependencies): MetronomeStore {
+  const { audioSession, records, toast, usage } = dependencies;
   const settingsRecord = records.open(metronomeSettingsRecord);
   let engine: MetronomeEngine | undefined;
 
   return createStore((set, get) => {
     const audioClient = audioSession.registerClient('metronome', { onInterrupt: stopEngine });
     const commitSettingsThrottled = throttle(commitSettings, COMMIT_INTERVAL_MS);
+
+    /** Resolves with whether the engine started. */
+    async function startEngine(): Promise<boolean> {
+      try {
+        updateNotification();
+        const isActive = await audioClient.activate();
+        if (!isActive || get().status !== 'starting') return false;
+
+        engine ??= createMetronomeEngine(audioSession.getContext());
+        engine.start(get().settings);
+        set({ status: 'playing' });
+        return true;
+      } catch (error) {
+        logFailure('start the metronome', error);
+        get().stopPlayback();
+        toast.getState().showError(AUDIO_START_ERROR_MESSAGE);
+        return false;
+      }
+    }
 
     function stopEngine() {
       engine?.stop();
@@ -87,20 +99,11 @@ export function createMetronomeStore(dependencies: Dependencies): MetronomeStore
 
       async startPlayback() {
         if (get().status !== 'stopped') return;
-        set({ status: 'starting' });
-        try {
-          updateNotification();
-          const isActive = await audioClient.activate();
-          if (!isActive || get().status !== 'starting') return;
+        const reservation = usage.getState().reserveUse('metronome');
+        if (!reservation) return;
 
-          engine ??= createMetronomeEngine(audioSession.getContext());
-          engine.start(get().settings);
-          set({ status: 'playing' });
-        } catch (error) {
-          logFailure('start the metronome', error);
-          get().stopPlayback();
-          toast.getState().showError('Couldn’t start the sound. End any call and try again.');
-        }
+        set({ status: 'starting' });
+        if (!(await startEngine())) reservation.refund();
       },
 
       stopPlayback() {

@@ -7,7 +7,7 @@ import {
   type PresetSlot,
 } from '@tactwell/core/presets';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Records } from '@/services/records/records';
+import type { StoreDependencies } from '../StoreDependencies';
 import type { MetronomeStore } from './metronomeStore';
 
 interface PresetState {
@@ -29,13 +29,10 @@ interface PresetActions {
 
 export type PresetStore = StoreApi<PresetState & PresetActions>;
 
-interface Dependencies {
-  records: Records;
-  metronome: MetronomeStore;
-  createId: () => string;
-}
-
-export function createPresetStore({ records, metronome, createId }: Dependencies): PresetStore {
+export function createPresetStore(
+  { records, services }: StoreDependencies,
+  metronome: MetronomeStore,
+): PresetStore {
   const listRecord = records.open(presetsRecord);
   const loadedIdRecord = records.open(loadedPresetIdRecord);
 
@@ -66,7 +63,8 @@ export function createPresetStore({ records, metronome, createId }: Dependencies
       },
 
       async savePreset(slot, name) {
-        const preset = { id: createId(), slot, name, settings: metronome.getState().settings };
+        const { settings } = metronome.getState();
+        const preset = { id: services.createId(), slot, name, settings };
         const isSaved = await updateList((presets) => addPreset(presets, preset));
         if (get().presets.includes(preset)) markLoaded(preset.id);
         return isSaved;

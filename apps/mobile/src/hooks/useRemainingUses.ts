@@ -1,0 +1,7 @@
+import { getRemainingUses, type Feature } from '@tactwell/core/usage';
+import { useAppStore } from './useAppStore';
+
+/** Returns today's free uses left of `feature`, or null if there is no limit. */
+export function useRemainingUses(feature: Feature): number | null {
+  return useAppStore('usage', (state) => getRemainingUses(state.usage, feature));
+}

@@ -1,0 +1,5 @@
+import type { LibraryServices } from '@/services/library/LibraryServices';
+
+export function createLibraryServices(): LibraryServices {
+  return {};
+}

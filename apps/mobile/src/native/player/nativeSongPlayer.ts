@@ -1,0 +1,5 @@
+import type { SongPlayer } from '@/services/player/SongPlayer';
+
+export function createNativeSongPlayer(): SongPlayer {
+  return {};
+}

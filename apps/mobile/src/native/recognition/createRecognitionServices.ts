@@ -1,0 +1,5 @@
+import type { RecognitionServices } from '@/services/recognition/RecognitionServices';
+
+export function createRecognitionServices(): RecognitionServices {
+  return {};
+}

@@ -1,0 +1,14 @@
+import type { AudioSession } from '@/services/audio/audioSession';
+import type { Records } from '@/services/records/records';
+import type { Services } from '@/services/Services';
+import type { UsageStore } from './plan/usageStore';
+import type { ToastStore } from './toastStore';
+
+/** What every tool's stores are built from. */
+export interface StoreDependencies {
+  services: Services;
+  records: Records;
+  audioSession: AudioSession;
+  usage: UsageStore;
+  toast: ToastStore;
+}

@@ -1,0 +1,5 @@
+import type { StoreDependencies } from '../StoreDependencies';
+
+export function createLibraryStores(_dependencies: StoreDependencies) {
+  return {};
+}

@@ -1,0 +1,9 @@
+import type { createLibraryStores } from '../library/createLibraryStores';
+import type { StoreDependencies } from '../StoreDependencies';
+
+export function createPlayerStores(
+  _dependencies: StoreDependencies,
+  _libraryStores: ReturnType<typeof createLibraryStores>,
+) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { StoreDependencies } from '../StoreDependencies';
+
+export function createRecognitionStores(_dependencies: StoreDependencies) {
+  return {};
+}

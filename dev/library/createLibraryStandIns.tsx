@@ -1,0 +1,3 @@
+export function createLibraryStandIns() {
+  return { services: {}, panel: null };
+}

@@ -1,0 +1,5 @@
+import type { SimulatedAudioPlatform } from '../audio/simulatedAudioPlatform';
+
+export function createBrowserSongPlayer(_audioPlatform: SimulatedAudioPlatform) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createRecognitionStandIns(_apiUrl: string) {
+  return { services: {}, panel: null };
+}

@@ -1,0 +1,9 @@
+import { jest } from '@jest/globals';
+import { NativeModules } from 'react-native';
+
+export const permissionsModule = {
+  request: jest.fn(async () => 'granted'),
+  openSettings: jest.fn(async () => {}),
+};
+
+NativeModules.RNPermissions = permissionsModule;

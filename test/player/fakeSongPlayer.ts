@@ -1,0 +1,3 @@
+export function createFakeSongPlayer(_audioPlatform) {
+  return {};
+}
