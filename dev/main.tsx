@@ -11,6 +11,7 @@ import { createSimulatedAudioPlatform } from './audio/simulatedAudioPlatform';
 import { createLibraryStandIns } from './library/createLibraryStandIns';
 import { createBrowserSongPlayer } from './player/browserSongPlayer';
 import { createRecognitionStandIns } from './recognition/createRecognitionStandIns';
+import { createAccountStandIns } from './account/createAccountStandIns';
 import { PermissionsPanel } from './system/PermissionsPanel';
 import { simulatedPermissions } from './system/simulatedPermissions';
 import './fonts.css';
@@ -33,6 +34,7 @@ function openInNewTab(url: string): Promise<void> {
 const audioPlatform = createSimulatedAudioPlatform(() => new AudioContext());
 const library = createLibraryStandIns();
 const recognition = createRecognitionStandIns(__API_URL__);
+const account = createAccountStandIns(__API_URL__);
 
 const App = createApp({
   config: { version, apiUrl: __API_URL__, termsUrl, privacyUrl },
@@ -45,6 +47,7 @@ const App = createApp({
   getCurrentDate: () => new Date(),
   ...library.services,
   ...recognition.services,
+  ...account.services,
 });
 
 renderInto('root', <App />);
@@ -55,5 +58,6 @@ renderInto(
     <PermissionsPanel />
     {library.panel}
     {recognition.panel}
+    {account.panel}
   </>,
 );

@@ -6,6 +6,7 @@ import { createSimulatedAudioPlatform } from '@dev/audio/simulatedAudioPlatform.
 import { createLibraryFakes } from '../library/createLibraryFakes.ts';
 import { createFakeSongPlayer } from '../player/fakeSongPlayer.ts';
 import { createRecognitionFakes } from '../recognition/createRecognitionFakes.ts';
+import { createAccountFakes } from '../account/createAccountFakes.ts';
 import { createMemoryStorage } from './memoryStorage.ts';
 import { createOfflineAudio } from './offlineAudio.ts';
 
@@ -23,6 +24,7 @@ export async function launchStores({ audio = createOfflineAudio(), ...serviceOve
     getCurrentDate: () => new Date(),
     ...createLibraryFakes(),
     ...createRecognitionFakes(),
+    ...createAccountFakes(),
     ...serviceOverrides,
   };
   const stores = createStores(services);

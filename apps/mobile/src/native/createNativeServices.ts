@@ -9,6 +9,7 @@ import { createLibraryServices } from './library/createLibraryServices';
 import { permissions } from './permissions';
 import { createNativeSongPlayer } from './player/nativeSongPlayer';
 import { createRecognitionServices } from './recognition/createRecognitionServices';
+import { createAccountServices } from './account/createAccountServices';
 
 export function createNativeServices(): Services {
   return {
@@ -22,5 +23,6 @@ export function createNativeServices(): Services {
     getCurrentDate: () => new Date(),
     ...createLibraryServices(),
     ...createRecognitionServices(),
+    ...createAccountServices(),
   };
 }

@@ -1,3 +1,4 @@
+import type { AccountServices } from './account/AccountServices';
 import type { AppConfig } from './AppConfig';
 import type { AudioPlatform } from './audio/AudioPlatform';
 import type { LibraryServices } from './library/LibraryServices';
@@ -7,7 +8,7 @@ import type { RecognitionServices } from './recognition/RecognitionServices';
 import type { KeyValueStorage } from './records/KeyValueStorage';
 
 /** Everything the app needs from its host. Each entry point builds its own. */
-export interface Services extends LibraryServices, RecognitionServices {
+export interface Services extends LibraryServices, RecognitionServices, AccountServices {
   config: AppConfig;
   storage: KeyValueStorage;
   audioPlatform: AudioPlatform;

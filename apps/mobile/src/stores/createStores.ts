@@ -9,6 +9,7 @@ import { createOverlayStore } from './overlayStore';
 import { createUsageStore } from './plan/usageStore';
 import { createPlayerStores } from './player/createPlayerStores';
 import { createRecognitionStores } from './recognition/createRecognitionStores';
+import { createAccountStores } from './account/createAccountStores';
 import { createSystemStore } from './systemStore';
 import { createToastStore } from './toastStore';
 
@@ -38,5 +39,6 @@ export function createStores(services: Services) {
     ...createPlayerStores(dependencies, libraryStores),
     ...createMixerStores(dependencies),
     ...createRecognitionStores(dependencies),
+    ...createAccountStores(dependencies),
   };
 }

@@ -1,0 +1,5 @@
+import type { AccountServices } from '@/services/account/AccountServices';
+
+export function createAccountServices(): AccountServices {
+  return {};
+}

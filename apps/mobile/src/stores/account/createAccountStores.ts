@@ -1,0 +1,5 @@
+import type { StoreDependencies } from '../StoreDependencies';
+
+export function createAccountStores(_dependencies: StoreDependencies) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createAccountStandIns(_apiUrl: string) {
+  return { services: {}, panel: null };
+}
