@@ -35,6 +35,7 @@ async function startClients(...initialIds) {
   const phone = {
     audio,
     platform,
+    session,
     clients,
     getState: platform.state.getState,
     getRunningIds: () => CLIENT_IDS.filter((id) => runningIds.has(id)),
@@ -104,6 +105,14 @@ it('treats a remote play reported by both libraries as one press', async () => {
   await phone.raiseEvent('remotePause');
   await phone.raiseEvent('remotePlay');
   expect(phone.getRunningIds()).toEqual(['mixer']);
+});
+
+it('is active from the moment that a client starts until it stops', async () => {
+  const phone = await startClients();
+  void phone.clients.metronome.activate();
+  expect(phone.session.isActive()).toBe(true);
+  await phone.stopClient('metronome');
+  expect(phone.session.isActive()).toBe(false);
 });
 
 it('cancels a start that is interrupted before it completes', async () => {

@@ -41,6 +41,8 @@ export interface AudioClient {
 
 export interface AudioSession {
   getContext(): AudioContext;
+  /** Returns whether any client is starting, sounding or recording. */
+  isActive(): boolean;
   registerClient(id: AudioClientId, handlers: AudioClientHandlers): AudioClient;
   /** Takes an event that the song player's library reported. */
   handlePlayerEvent(event: AudioSystemEvent): void;
@@ -119,6 +121,7 @@ export function createAudioSession(platform: AudioPlatform): AudioSession {
 
   return {
     getContext: output.getContext,
+    isActive: () => state.activeClients.length > 0,
     handlePlayerEvent: (event) => handleEvent(event, 'player'),
     registerClient(id, handlers) {
       handlersByClient.set(id, handlers);
