@@ -1,0 +1,3 @@
+export * from './account.ts';
+export * from './recognition.ts';
+export * from './status.ts';
