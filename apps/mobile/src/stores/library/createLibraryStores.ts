@@ -1,5 +1,6 @@
 import type { StoreDependencies } from '../StoreDependencies';
+import { createLibraryStore } from './libraryStore';
 
-export function createLibraryStores(_dependencies: StoreDependencies) {
-  return {};
+export function createLibraryStores(dependencies: StoreDependencies) {
+  return { library: createLibraryStore(dependencies) };
 }

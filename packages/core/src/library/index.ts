@@ -1,0 +1,2 @@
+export * from './song.ts';
+export * from './songSort.ts';

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { defineListRecord } from '../records/index.ts';
+
+const songSchema = z.object({
+  id: z.string().min(1),
+  source: z.enum(['scanned', 'imported']),
+  /** The media library's id of a scanned song. */
+  assetId: z.string().optional(),
+  /** The SHA-256 of an imported file. */
+  contentHash: z.string().optional(),
+  /** For an imported song, a path relative to app storage, which moves when the app is updated. */
+  fileUri: z.string(),
+  title: z.string(),
+  artist: z.string(),
+  album: z.string().optional(),
+  durationMs: z.int().min(0),
+  /** Relative like `fileUri`. The media library supplies a scanned song's artwork on demand. */
+  artworkUri: z.string().optional(),
+  /** Milliseconds since the Unix epoch. */
+  addedAt: z.number(),
+  /** False from a failed attempt to play the song until it next plays. */
+  isAvailable: z.boolean(),
+});
+
+export type Song = z.infer<typeof songSchema>;
+
+export const songsRecord = defineListRecord({
+  key: 'songs',
+  label: 'song library',
+  schema: songSchema,
+});
+
+/** Keeps a stored value under 1 MB even if every tag has the maximum length. */
+export const SONGS_PER_CHUNK = 200;

@@ -1,0 +1,66 @@
+import { normalizeName, validateName } from '../names/index.ts';
+
+export const UNKNOWN_ARTIST = 'Unknown artist';
+/** In code points. It bounds the size of a stored song. */
+export const MAX_TAG_LENGTH = 200;
+
+/** The fields of music-metadata's `common` that are used. */
+export interface RawTags {
+  title?: string | null;
+  artist?: string | null;
+  artists?: readonly string[];
+  albumartist?: string | null;
+  album?: string | null;
+}
+
+export interface SongTags {
+  title: string;
+  artist: string;
+  album?: string;
+}
+
+const UNTITLED = 'Untitled';
+const FILE_EXTENSION = /(.)\.(?=\d*[a-z])[a-z\d]{2,4}$/i;
+const UTF8_SEQUENCE_AS_LATIN1 = /[\xC2-\xF4][\x80-\xBF]/;
+const CONTROL_CHARACTERS = /[^\x20-\x7E\xA0-\uFFFF]/g;
+
+/** Taggers write UTF-8 into fields that are defined as Latin-1, which turns "é" into "Ã©". */
+function repairEncoding(text: string): string {
+  if (!UTF8_SEQUENCE_AS_LATIN1.test(text)) return text;
+  try {
+    return decodeURIComponent(
+      text.replace(/[%\x80-\xFF]/g, (byte) => `%${byte.charCodeAt(0).toString(16)}`),
+    );
+  } catch {
+    // Not valid UTF-8, so it really is Latin-1.
+    return text;
+  }
+}
+
+function cleanText(rawText: string | null | undefined): string | undefined {
+  if (!rawText) return undefined;
+
+  const text = normalizeName(repairEncoding(rawText).replace(CONTROL_CHARACTERS, ' '));
+  switch (validateName(text, MAX_TAG_LENGTH)) {
+    case 'empty':
+      return undefined;
+    case 'tooLong':
+      return Array.from(text).slice(0, MAX_TAG_LENGTH).join('').trim();
+    case null:
+      return text;
+  }
+}
+
+/** music-metadata splits ID3v2.3 artists at slashes and reports "AC" as the artist of "AC/DC". */
+function joinArtists({ artist, artists = [] }: RawTags) {
+  return artists[0] === artist ? artists.join('/') : artist;
+}
+
+/** Returns displayable tags. A missing title is `fileName` without its extension. */
+export function cleanTags(tags: RawTags, fileName: string): SongTags {
+  return {
+    title: cleanText(tags.title) ?? cleanText(fileName.replace(FILE_EXTENSION, '$1')) ?? UNTITLED,
+    artist: cleanText(joinArtists(tags)) ?? cleanText(tags.albumartist) ?? UNKNOWN_ARTIST,
+    album: cleanText(tags.album),
+  };
+}
