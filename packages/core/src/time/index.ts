@@ -1,1 +1,2 @@
 export * from './formatDuration.ts';
+export * from './units.ts';
