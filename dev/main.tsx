@@ -9,10 +9,13 @@ import { version } from '../apps/mobile/package.json';
 import { AudioPanel } from './audio/AudioPanel';
 import { createSimulatedAudioPlatform } from './audio/simulatedAudioPlatform';
 import { createLibraryStandIns } from './library/createLibraryStandIns';
+import { createPlanStandIns } from './plan/createPlanStandIns';
 import { createBrowserSongPlayer } from './player/browserSongPlayer';
 import { createRecognitionStandIns } from './recognition/createRecognitionStandIns';
 import { createAccountStandIns } from './account/createAccountStandIns';
+import { DatePanel } from './system/DatePanel';
 import { PermissionsPanel } from './system/PermissionsPanel';
+import { getSimulatedDate } from './system/simulatedDate';
 import { simulatedPermissions } from './system/simulatedPermissions';
 import './fonts.css';
 import './preview.css';
@@ -32,6 +35,7 @@ function openInNewTab(url: string): Promise<void> {
 }
 
 const audioPlatform = createSimulatedAudioPlatform(() => new AudioContext());
+const plan = createPlanStandIns();
 const library = createLibraryStandIns();
 const recognition = createRecognitionStandIns(__API_URL__);
 const account = createAccountStandIns(__API_URL__);
@@ -44,7 +48,8 @@ const App = createApp({
   permissions: simulatedPermissions,
   openInAppBrowser: openInNewTab,
   createId: () => crypto.randomUUID(),
-  getCurrentDate: () => new Date(),
+  getCurrentDate: getSimulatedDate,
+  ...plan.services,
   ...library.services,
   ...recognition.services,
   ...account.services,
@@ -55,6 +60,8 @@ renderInto(
   'panel',
   <>
     <AudioPanel audioPlatform={audioPlatform} />
+    {plan.panel}
+    <DatePanel />
     <PermissionsPanel />
     {library.panel}
     {recognition.panel}

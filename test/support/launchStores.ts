@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { vi } from 'vitest';
+import { createStore } from 'zustand/vanilla';
 import { createStores } from '@/stores/createStores';
 import { hydrateStores } from '@/stores/hydrateStores';
 import { createSimulatedAudioPlatform } from '@dev/audio/simulatedAudioPlatform.ts';
+import { createSimulatedBilling, INITIAL_STORE_STATE } from '@dev/plan/simulatedBilling.ts';
 import { createLibraryFakes } from '../library/createLibraryFakes.ts';
 import { createFakeSongPlayer } from '../player/fakeSongPlayer.ts';
 import { createRecognitionFakes } from '../recognition/createRecognitionFakes.ts';
@@ -18,6 +20,10 @@ export async function launchStores({ audio = createOfflineAudio(), ...serviceOve
     storage: createMemoryStorage(),
     audioPlatform,
     songPlayer: createFakeSongPlayer(audioPlatform),
+    billing: createSimulatedBilling(
+      createStore(() => INITIAL_STORE_STATE),
+      () => new Date(),
+    ),
     permissions: { requestPermission: vi.fn(async () => true) },
     openInAppBrowser: vi.fn(async () => {}),
     createId: randomUUID,

@@ -3,5 +3,7 @@ import { useAppStore } from './useAppStore';
 
 /** Returns today's free uses left of `feature`, or null if there is no limit. */
 export function useRemainingUses(feature: Feature): number | null {
-  return useAppStore('usage', (state) => getRemainingUses(state.usage, feature));
+  const isVip = useAppStore('entitlement', (state) => state.isVip);
+  const remainingUses = useAppStore('usage', (state) => getRemainingUses(state.usage, feature));
+  return isVip ? null : remainingUses;
 }

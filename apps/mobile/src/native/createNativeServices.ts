@@ -1,3 +1,4 @@
+import { storeBilling } from '@tactwell/store-billing';
 import { getVersion } from 'react-native-device-info';
 import type { Services } from '@/services/Services';
 import { audioPlatform } from './audio/audioPlatform';
@@ -17,6 +18,7 @@ export function createNativeServices(): Services {
     storage: createStorage(),
     audioPlatform,
     songPlayer: createNativeSongPlayer(),
+    billing: storeBilling,
     permissions,
     openInAppBrowser,
     createId,

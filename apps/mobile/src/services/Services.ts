@@ -3,6 +3,8 @@ import type { AppConfig } from './AppConfig';
 import type { AudioPlatform } from './audio/AudioPlatform';
 import type { LibraryServices } from './library/LibraryServices';
 import type { Permissions } from './Permissions';
+import type { AdSlot } from './plan/AdSlot';
+import type { Billing } from './plan/Billing';
 import type { SongPlayer } from './player/SongPlayer';
 import type { RecognitionServices } from './recognition/RecognitionServices';
 import type { KeyValueStorage } from './records/KeyValueStorage';
@@ -13,6 +15,9 @@ export interface Services extends LibraryServices, RecognitionServices, AccountS
   storage: KeyValueStorage;
   audioPlatform: AudioPlatform;
   songPlayer: SongPlayer;
+  billing: Billing;
+  /** Absent while no ad network is connected. */
+  adSlot?: AdSlot;
   permissions: Permissions;
   /** Opens an https `url` in the in-app browser. */
   openInAppBrowser: (url: string) => Promise<void>;

@@ -12,3 +12,6 @@ export interface StoreDependencies {
   usage: UsageStore;
   toast: ToastStore;
 }
+
+/** What the stores behind the use gate are built from. */
+export type PlanDependencies = Omit<StoreDependencies, 'usage'>;

@@ -6,7 +6,7 @@ import { createLibraryStores } from './library/createLibraryStores';
 import { createMetronomeStores } from './metronome/createMetronomeStores';
 import { createMixerStores } from './mixer/createMixerStores';
 import { createOverlayStore } from './overlayStore';
-import { createUsageStore } from './plan/usageStore';
+import { createPlanStores } from './plan/createPlanStores';
 import { createPlayerStores } from './player/createPlayerStores';
 import { createRecognitionStores } from './recognition/createRecognitionStores';
 import { createAccountStores } from './account/createAccountStores';
@@ -17,7 +17,7 @@ export type Stores = ReturnType<typeof createStores>;
 
 /** Stores exist outside React, so lock-screen commands reach the same actions as the buttons. */
 export function createStores(services: Services) {
-  const { storage, audioPlatform, createId, getCurrentDate } = services;
+  const { storage, audioPlatform, createId } = services;
   const toast = createToastStore();
   const audioSession = createAudioSession(audioPlatform);
   const records = createRecords({
@@ -25,15 +25,15 @@ export function createStores(services: Services) {
     createId,
     onError: (error) => toast.getState().showError(getRecordErrorMessage(error)),
   });
-  const usage = createUsageStore({ records, getCurrentDate, isVip: () => false });
 
-  const dependencies = { services, records, audioSession, usage, toast };
+  const planStores = createPlanStores({ services, records, audioSession, toast });
+  const dependencies = { services, records, audioSession, toast, usage: planStores.usage };
   const libraryStores = createLibraryStores(dependencies);
   return {
     toast,
     overlay: createOverlayStore(),
-    usage,
     system: createSystemStore(dependencies),
+    ...planStores,
     ...createMetronomeStores(dependencies),
     ...libraryStores,
     ...createPlayerStores(dependencies, libraryStores),
