@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { Feature } from '@tactwell/core/usage';
 
 export type TabParamList = {
   Music: undefined;
@@ -11,4 +12,5 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   History: undefined;
   Settings: undefined;
+  Paywall: { limitedFeature: Feature } | undefined;
 };

@@ -2,8 +2,10 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { ScreenErrorBoundary } from '@/components/ui/ScreenErrorBoundary';
+import { usePlanRefresh } from '@/hooks/usePlanRefresh';
 import type { StackParamList } from '@/routes';
 import { HistoryScreen } from '@/screens/HistoryScreen';
+import { PaywallScreen } from '@/screens/PaywallScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { useTheme } from '@/theme/useTheme';
 import { TabNavigator } from './TabNavigator';
@@ -19,6 +21,8 @@ function useNavigationTheme() {
 }
 
 export function RootNavigator({ onReady }: { onReady: () => void }) {
+  usePlanRefresh();
+
   return (
     <NavigationContainer
       theme={useNavigationTheme()}
@@ -32,6 +36,11 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen
+          name="Paywall"
+          component={PaywallScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -19,8 +19,18 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Metronome,
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface TabBarProps extends BottomTabBarProps {
+  onTabChange: () => void;
+}
+
+export function TabBar({ state, navigation, insets, onTabChange }: TabBarProps) {
   const styles = useStyles();
+
+  function selectTab(name: string) {
+    if (name === state.routes[state.index]?.name) return;
+    navigation.navigate(name);
+    onTabChange();
+  }
 
   return (
     <CappedFontScale>
@@ -34,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 key={key}
                 accessibilityRole="tab"
                 aria-selected={isSelected}
-                onPress={() => navigation.navigate(name)}
+                onPress={() => selectTab(name)}
                 style={styles.tab}
               >
                 <View style={[styles.iconPill, isSelected && styles.selectedIconPill]}>

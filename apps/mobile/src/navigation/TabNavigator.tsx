@@ -1,16 +1,21 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { ScreenErrorBoundary } from '@/components/ui/ScreenErrorBoundary';
+import { useAppStore } from '@/hooks/useAppStore';
 import type { TabParamList } from '@/routes';
 import { MetronomeScreen } from '@/screens/MetronomeScreen';
 import { MusicScreen } from '@/screens/MusicScreen';
 import { NoiseScreen } from '@/screens/NoiseScreen';
 import { RecognizeScreen } from '@/screens/RecognizeScreen';
 import { TabBar } from './TabBar';
+import { usePaywallRequests } from './usePaywallRequests';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  const requestInterstitial = useAppStore('ads', (state) => state.requestInterstitial);
+  usePaywallRequests();
+
   return (
     <Tab.Navigator
       initialRouteName="Metronome"
@@ -20,7 +25,7 @@ export function TabNavigator() {
       tabBar={(props) => (
         <>
           <MiniPlayer />
-          <TabBar {...props} />
+          <TabBar {...props} onTabChange={() => void requestInterstitial()} />
         </>
       )}
     >

@@ -2,6 +2,7 @@ import { getTempoMarking, type BeatPosition } from '@tactwell/core/metronome';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useRemainingUses } from '@/hooks/useRemainingUses';
 import { radii, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
@@ -22,6 +23,8 @@ function describePosition(position: BeatPosition | null) {
 export function StatusLine({ position, isCompact }: StatusLineProps) {
   const styles = useStyles();
   const tempoMarking = useAppStore('metronome', (state) => getTempoMarking(state.settings.bpm));
+  const isStopped = useAppStore('metronome', (state) => state.status === 'stopped');
+  const remainingUses = useRemainingUses('metronome');
   const { phase, text } = describePosition(position);
   const variant = isCompact ? 'detail' : 'body';
 
@@ -38,6 +41,12 @@ export function StatusLine({ position, isCompact }: StatusLineProps) {
         style={styles.status}
       >
         {text}
+        {isStopped && remainingUses !== null && (
+          <Text
+            variant="detail"
+            color={remainingUses === 0 ? 'warning' : 'textSecondary'}
+          >{` · ${remainingUses} ${remainingUses === 1 ? 'start' : 'starts'} left today`}</Text>
+        )}
       </Text>
       <Text variant={variant} color="textSecondary">
         {tempoMarking}

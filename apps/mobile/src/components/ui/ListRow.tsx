@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View, type TouchableOpacityProps } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type TouchableOpacityProps } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,10 +13,13 @@ interface ListRowProps extends Omit<TouchableOpacityProps, 'style'> {
   color?: ColorName;
   /** Text at the row's end, before any `children`. */
   value?: string;
+  /** Shows a spinner at the row's end. */
+  loading?: boolean;
 }
 
 /** A row of a sheet or a card. It is a button if it has `onPress`. */
-export function ListRow({ label, icon, color, value, children, ...props }: ListRowProps) {
+export function ListRow({ label, icon, color, value, loading, children, ...props }: ListRowProps) {
+  const { colors } = useTheme();
   const content = (
     <>
       {icon && <Icon icon={icon} color={color} />}
@@ -28,11 +32,12 @@ export function ListRow({ label, icon, color, value, children, ...props }: ListR
         </Text>
       )}
       {children}
+      {loading && <ActivityIndicator aria-hidden color={colors.accent} />}
     </>
   );
 
   return props.onPress ? (
-    <Touchable style={styles.row} {...props}>
+    <Touchable aria-busy={loading} style={styles.row} {...props}>
       {content}
     </Touchable>
   ) : (
