@@ -14,8 +14,10 @@ import { createBrowserSongPlayer } from './player/browserSongPlayer';
 import { createRecognitionStandIns } from './recognition/createRecognitionStandIns';
 import { createAccountStandIns } from './account/createAccountStandIns';
 import { DatePanel } from './system/DatePanel';
+import { NetworkPanel } from './system/NetworkPanel';
 import { PermissionsPanel } from './system/PermissionsPanel';
 import { getSimulatedDate } from './system/simulatedDate';
+import { fetchIfOnline } from './system/simulatedNetwork';
 import { simulatedPermissions } from './system/simulatedPermissions';
 import './fonts.css';
 import './preview.css';
@@ -37,7 +39,7 @@ function openInNewTab(url: string): Promise<void> {
 const audioPlatform = createSimulatedAudioPlatform(() => new AudioContext());
 const plan = createPlanStandIns();
 const library = createLibraryStandIns();
-const recognition = createRecognitionStandIns(__API_URL__);
+const recognition = createRecognitionStandIns();
 const account = createAccountStandIns(__API_URL__);
 
 const App = createApp({
@@ -46,6 +48,8 @@ const App = createApp({
   audioPlatform,
   songPlayer: createBrowserSongPlayer(audioPlatform),
   permissions: simulatedPermissions,
+  fetch: fetchIfOnline,
+  resolveAudioAsset: (asset) => Promise.resolve(asset),
   openInAppBrowser: openInNewTab,
   createId: () => crypto.randomUUID(),
   getCurrentDate: getSimulatedDate,
@@ -63,6 +67,7 @@ renderInto(
     {plan.panel}
     <DatePanel />
     <PermissionsPanel />
+    <NetworkPanel />
     {library.panel}
     {recognition.panel}
     {account.panel}

@@ -15,6 +15,7 @@ function createProject(platform) {
     setupFiles: readdirSync(fakesDirectory).map((file) => path.join(fakesDirectory, file)),
     transform: {
       '\\.(m?js|tsx?)$': ['babel-jest', { configFile: path.join(__dirname, 'babel.config.js') }],
+      '\\.wav$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
     },
     // Dependencies are transformed by default, as in Metro: many ship only as ES modules.
     transformIgnorePatterns: ['/node_modules/(@babel|@testing-library|react|react-test-renderer)/'],

@@ -1,3 +1,3 @@
-export function createRecognitionStandIns(_apiUrl: string) {
+export function createRecognitionStandIns() {
   return { services: {}, panel: null };
 }

@@ -9,6 +9,7 @@ import { createLibraryFakes } from '../library/createLibraryFakes.ts';
 import { createFakeSongPlayer } from '../player/fakeSongPlayer.ts';
 import { createRecognitionFakes } from '../recognition/createRecognitionFakes.ts';
 import { createAccountFakes } from '../account/createAccountFakes.ts';
+import { createFakeFetch } from './fakeFetch.ts';
 import { createMemoryStorage } from './memoryStorage.ts';
 import { createOfflineAudio } from './offlineAudio.ts';
 
@@ -25,6 +26,8 @@ export async function launchStores({ audio = createOfflineAudio(), ...serviceOve
       () => new Date(),
     ),
     permissions: { requestPermission: vi.fn(async () => true) },
+    fetch: createFakeFetch(),
+    resolveAudioAsset: vi.fn(async (asset) => asset),
     openInAppBrowser: vi.fn(async () => {}),
     createId: randomUUID,
     getCurrentDate: () => new Date(),

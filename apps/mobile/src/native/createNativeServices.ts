@@ -7,6 +7,7 @@ import { createId } from './createId';
 import { createStorage } from './createStorage';
 import { openInAppBrowser } from './inAppBrowser';
 import { createLibraryServices } from './library/createLibraryServices';
+import { resolveAudioAsset } from './mixer/resolveAudioAsset';
 import { permissions } from './permissions';
 import { createNativeSongPlayer } from './player/nativeSongPlayer';
 import { createRecognitionServices } from './recognition/createRecognitionServices';
@@ -20,6 +21,8 @@ export function createNativeServices(): Services {
     songPlayer: createNativeSongPlayer(),
     billing: storeBilling,
     permissions,
+    fetch,
+    resolveAudioAsset,
     openInAppBrowser,
     createId,
     getCurrentDate: () => new Date(),

@@ -10,8 +10,14 @@ import { createThemedStyles } from '@/theme/useTheme';
 import { OVERLAY_TITLE_ID, useCurrentOverlay } from './OverlayContext';
 import { useSheetMotion } from './useSheetMotion';
 
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  /** Replaces what Done does, for a sheet with typed input to submit. */
+  onDone?: () => void;
+}
+
 /** A bottom sheet. Done, the scrim, a downward drag of its title and Back all close it. */
-export function Sheet({ title, children }: PropsWithChildren<{ title: string }>) {
+export function Sheet({ title, onDone, children }: SheetProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { closeOverlay } = useCurrentOverlay();
@@ -34,7 +40,7 @@ export function Sheet({ title, children }: PropsWithChildren<{ title: string }>)
               >
                 {title}
               </Text>
-              <Button label="Done" variant="text" onPress={closeOverlay} />
+              <Button label="Done" variant="text" onPress={onDone ?? closeOverlay} />
             </View>
           </View>
         </GestureDetector>
