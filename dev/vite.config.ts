@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { API_PORT, LOOPBACK_HOST, PREVIEW_PORT } from './server/addresses.ts';
 
 // The `.web` extensions select libraries' own web builds. The app has no such files.
 const extensions = ['.web.mjs', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -25,12 +26,12 @@ const workletsPlugin = {
   },
 };
 
-const address = { host: '127.0.0.1', port: Number(process.env.PORT ?? 5173), strictPort: true };
+const address = { host: LOOPBACK_HOST, port: PREVIEW_PORT, strictPort: true };
 
 export default defineConfig(({ mode }) => ({
   plugins: [react(), workletsPlugin],
   define: {
-    __API_URL__: JSON.stringify(`http://127.0.0.1:${process.env.API_PORT ?? 8787}`),
+    __API_URL__: JSON.stringify(`http://${LOOPBACK_HOST}:${API_PORT}`),
     __DEV__: String(mode !== 'production'),
     global: 'globalThis',
   },
