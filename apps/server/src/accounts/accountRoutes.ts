@@ -4,8 +4,8 @@ import {
   type SessionRequest,
   type SessionResponse,
 } from '@tactwell/core/api';
-import { normalizeName } from '@tactwell/core/names';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { cleanText } from '../cleanText.ts';
 import type { Database } from '../database/database.ts';
 import { describeIssues } from '../errors.ts';
 import { HttpError } from '../http/HttpError.ts';
@@ -22,10 +22,6 @@ function getSessionToken(request: FastifyRequest): string {
   const sessionToken = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!sessionToken) throw new HttpError(401, 'Expected the header "Authorization: Bearer TOKEN"');
   return sessionToken;
-}
-
-function cleanDisplayName(name: string | null | undefined): string | null {
-  return normalizeName(name?.replace(/\p{Control}/gu, ' ') ?? '') || null;
 }
 
 export function addAccountRoutes(
@@ -52,7 +48,7 @@ export function addAccountRoutes(
     return createSession(database, {
       provider: body.provider,
       subject,
-      displayName: cleanDisplayName(name ?? body.displayName),
+      displayName: cleanText(name ?? body.displayName),
       appleRefreshToken: await fetchAppleRefreshToken(body),
     });
   });
