@@ -7,6 +7,11 @@ export function createMemoryStorage(entries: Record<string, string> = {}) {
     failsReads: false,
     failsWrites: false,
 
+    async getAllKeys() {
+      if (storage.failsReads) throw new Error('Simulated read failure for the keys');
+      return [...storage.items.keys()];
+    },
+
     async getItem(key: string) {
       if (storage.failsReads) throw new Error(`Simulated read failure for "${key}"`);
       return storage.items.get(key) ?? null;

@@ -2,4 +2,4 @@ import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 
 export const DATABASE_NAME = 'tactwell';
 
-export type KeyValueStorage = Pick<AsyncStorage, 'getItem' | 'setItem'>;
+export type KeyValueStorage = Pick<AsyncStorage, 'getAllKeys' | 'getItem' | 'setItem'>;

@@ -26,6 +26,9 @@ export interface StoredRecord<Value> {
 export interface Records {
   /** Call once for each key, because the returned object orders that key's writes. */
   open<Value>(codec: RecordCodec<Value>): StoredRecord<Value>;
+  /** Resolves with every stored key, or with null if they cannot be read. */
+  listKeys(): Promise<string[] | null>;
+  reportError(error: RecordError): void;
 }
 
 interface RecordsOptions {
@@ -35,7 +38,15 @@ interface RecordsOptions {
 }
 
 export function createRecords(options: RecordsOptions): Records {
-  return { open: (codec) => openRecord(codec, options) };
+  return {
+    open: (codec) => openRecord(codec, options),
+    listKeys: () =>
+      options.storage.getAllKeys().catch((error: unknown) => {
+        logFailure('list record keys', error);
+        return null;
+      }),
+    reportError: options.onError,
+  };
 }
 
 function openRecord<Value>(

@@ -1,0 +1,118 @@
+import { removeById, updateById } from '@tactwell/core/collections';
+import type { RecordCodec } from '@tactwell/core/records';
+import pLimit from 'p-limit';
+import type { Records, StoredRecord } from './records';
+
+/**
+ * A list that is too large for one stored value, kept in the records `<key>/0`, `<key>/1` and so
+ * on. An edit rewrites one chunk. Each method that writes resolves with whether it was saved.
+ */
+export interface ChunkedList<Item> {
+  /** Reads the list once. `isComplete` is false if any stored item could not be read. */
+  load(): Promise<{ isComplete: boolean }>;
+  getItems(): Item[];
+  /** Consumes `items` one chunk at a time. Chunks saved before a failure stay in the list. */
+  append(items: Iterable<Item>): Promise<boolean>;
+  update(id: string, changes: Partial<Item>): Promise<boolean>;
+  remove(id: string): Promise<boolean>;
+}
+
+interface Chunk<Item> {
+  record: StoredRecord<Item[]>;
+  items: Item[];
+}
+
+function countChunks(keys: string[], listKey: string): number {
+  const prefix = `${listKey}/`;
+  const indexes = keys
+    .filter((key) => key.startsWith(prefix))
+    .map((key) => key.slice(prefix.length));
+  return Math.max(-1, ...indexes.map(Number)) + 1;
+}
+
+export function openChunkedList<Item extends { id: string }>(
+  records: Records,
+  codec: RecordCodec<Item[]>,
+  chunkSize: number,
+): ChunkedList<Item> {
+  const enqueue = pLimit(1);
+  const chunks: Chunk<Item>[] = [];
+  let loading: Promise<{ isComplete: boolean }> | undefined;
+  // Set if intact items may be stored but not loaded. Appending could then duplicate them.
+  let blockingError: 'readFailed' | 'newerVersion' | undefined;
+
+  function openNextChunk(): Chunk<Item> {
+    const record = records.open({ ...codec, key: `${codec.key}/${chunks.length}` });
+    const chunk = { record, items: [] };
+    chunks.push(chunk);
+    return chunk;
+  }
+
+  // Chunks are read in sequence, so the JavaScript thread is free between two of them.
+  async function readChunks() {
+    const keys = await records.listKeys();
+    if (!keys) {
+      blockingError = 'readFailed';
+      records.reportError({ type: blockingError, label: codec.label });
+      return { isComplete: false };
+    }
+
+    const chunkCount = countChunks(keys, codec.key);
+    let isComplete = true;
+    while (chunks.length < chunkCount) {
+      const chunk = openNextChunk();
+      const { status, value } = await chunk.record.load();
+      chunk.items = value;
+      if (status !== 'valid') isComplete = false;
+      if (status === 'readFailed' || status === 'newerVersion') blockingError = status;
+    }
+    return { isComplete };
+  }
+
+  function load() {
+    return (loading ??= readChunks());
+  }
+
+  async function saveChunk(chunk: Chunk<Item>, items: Item[]): Promise<boolean> {
+    const isSaved = await chunk.record.save(items);
+    if (isSaved) chunk.items = items;
+    return isSaved;
+  }
+
+  function findChunkWithSpace(): Chunk<Item> {
+    return chunks.find(({ items }) => items.length < chunkSize) ?? openNextChunk();
+  }
+
+  async function appendItems(items: Iterable<Item>): Promise<boolean> {
+    await load();
+    if (blockingError) {
+      records.reportError({ type: blockingError, label: codec.label });
+      return false;
+    }
+
+    let chunk = findChunkWithSpace();
+    let chunkItems = [...chunk.items];
+    for (const item of items) {
+      chunkItems.push(item);
+      if (chunkItems.length < chunkSize) continue;
+      if (!(await saveChunk(chunk, chunkItems))) return false;
+      chunk = findChunkWithSpace();
+      chunkItems = [...chunk.items];
+    }
+    return chunkItems.length === chunk.items.length || saveChunk(chunk, chunkItems);
+  }
+
+  async function editChunkOf(id: string, getNextItems: (items: Item[]) => Item[]) {
+    await load();
+    const chunk = chunks.find(({ items }) => items.some((item) => item.id === id));
+    return !chunk || saveChunk(chunk, getNextItems(chunk.items));
+  }
+
+  return {
+    load,
+    getItems: () => chunks.flatMap(({ items }) => items),
+    append: (items) => enqueue(appendItems, items),
+    update: (id, changes) => enqueue(editChunkOf, id, (items) => updateById(items, id, changes)),
+    remove: (id) => enqueue(editChunkOf, id, (items) => removeById(items, id)),
+  };
+}
