@@ -1,2 +1,4 @@
+export * from './audioFormats.ts';
+export * from './mediaAssets.ts';
 export * from './song.ts';
 export * from './songSort.ts';

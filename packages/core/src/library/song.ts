@@ -6,7 +6,7 @@ const songSchema = z.object({
   source: z.enum(['scanned', 'imported']),
   /** The media library's id of a scanned song. */
   assetId: z.string().optional(),
-  /** The SHA-256 of an imported file. */
+  /** The digest of an imported file's bytes. */
   contentHash: z.string().optional(),
   /** For an imported song, a path relative to app storage, which moves when the app is updated. */
   fileUri: z.string(),
@@ -32,3 +32,10 @@ export const songsRecord = defineListRecord({
 
 /** Keeps a stored value under 1 MB even if every tag has the maximum length. */
 export const SONGS_PER_CHUNK = 200;
+
+/** The ids of the songs whose files are being imported or deleted. */
+export const pendingSongIdsRecord = defineListRecord({
+  key: 'pendingSongIds',
+  label: songsRecord.label,
+  schema: z.uuid(),
+});

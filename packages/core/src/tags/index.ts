@@ -1,1 +1,2 @@
 export * from './cleanTags.ts';
+export * from './tagInput.ts';
