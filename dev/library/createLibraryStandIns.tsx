@@ -1,3 +1,16 @@
+import type { LibraryServices } from '@/services/library/LibraryServices';
+import { browserFilePicker } from './browserFilePicker';
+import { browserFileStorage } from './browserFileStorage';
+import { LibraryPanel } from './LibraryPanel';
+import { simulatedMediaLibrary } from './simulatedMediaLibrary';
+
 export function createLibraryStandIns() {
-  return { services: {}, panel: null };
+  const services: LibraryServices = {
+    filePicker: browserFilePicker,
+    fileStorage: browserFileStorage,
+    mediaLibrary: simulatedMediaLibrary,
+    // The formats that Chromium decodes.
+    playableFormats: ['MP3', 'AAC', 'M4A', 'WAV', 'FLAC', 'Ogg', 'WebM'],
+  };
+  return { services, panel: <LibraryPanel /> };
 }

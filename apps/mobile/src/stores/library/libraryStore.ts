@@ -1,20 +1,29 @@
-import { updateById } from '@tactwell/core/collections';
-import { songSortRecord, songsRecord, sortSongs, type Song } from '@tactwell/core/library';
+import { songSortRecord, sortSongs, type Song, type SongSort } from '@tactwell/core/library';
+import type { SongTags } from '@tactwell/core/tags';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { SongDirectories } from '@/services/library/songDirectories';
+import { logFailure } from '@/services/logging';
+import type { ChunkedList } from '@/services/records/chunkedList';
 import type { StoreDependencies } from '../StoreDependencies';
 
 interface LibraryState {
   isLoaded: boolean;
   /** Replaced on every change. A song that did not change keeps its identity. */
   songsById: ReadonlyMap<string, Song>;
+  sort: SongSort;
   sortedSongs: readonly Song[];
 }
 
+/** Each action that writes songs resolves with whether they were saved. */
 interface LibraryActions {
   /** Loads the songs once, however often it is called. */
   hydrateDeferred: () => Promise<void>;
-  /** Resolves with whether all of `songs` were saved. */
-  addSongs: (songs: Song[]) => Promise<boolean>;
+  changeSort: (changes: Partial<SongSort>) => void;
+  addSongs: (songs: Iterable<Song>) => Promise<boolean>;
+  /** Changes the record only, never the file. */
+  renameSong: (id: string, tags: SongTags) => Promise<boolean>;
+  /** Deletes an imported song's files too. A scanned song is only unlinked. */
+  deleteSong: (id: string) => Promise<boolean>;
   setSongAvailable: (id: string, isAvailable: boolean) => Promise<void>;
   getPlaybackUri: (song: Song) => Promise<string>;
   getArtworkUri: (song: Song) => Promise<string | undefined>;
@@ -22,37 +31,70 @@ interface LibraryActions {
 
 export type LibraryStore = StoreApi<LibraryState & LibraryActions>;
 
-export function createLibraryStore({ records }: StoreDependencies): LibraryStore {
-  const listRecord = records.open(songsRecord);
+export function createLibraryStore(
+  { records, services }: StoreDependencies,
+  songList: ChunkedList<Song>,
+  songDirectories: SongDirectories,
+): LibraryStore {
+  const { fileStorage, mediaLibrary } = services;
+  const sortRecord = records.open(songSortRecord);
   let hydration: Promise<void> | undefined;
 
   return createStore((set, get) => {
-    function showSongs(songs: Song[]) {
+    function publishSongs() {
+      const songs = songList.getItems();
       set({
         isLoaded: true,
         songsById: new Map(songs.map((song) => [song.id, song])),
-        sortedSongs: sortSongs(songs, songSortRecord.defaultValue),
+        sortedSongs: sortSongs(songs, get().sort),
       });
     }
 
-    async function updateList(getNextList: (songs: Song[]) => Song[]) {
-      const { isSaved, value } = await listRecord.update(getNextList);
-      showSongs(value);
-      return isSaved;
+    async function loadSongs() {
+      set({ sort: (await sortRecord.load()).value });
+      await songList.load();
+      publishSongs();
     }
 
     return {
       isLoaded: false,
       songsById: new Map(),
+      sort: songSortRecord.defaultValue,
       sortedSongs: [],
-      hydrateDeferred: () => (hydration ??= listRecord.load().then(({ value }) => showSongs(value))),
-      addSongs: (songs) => updateList((stored) => [...stored, ...songs]),
+
+      hydrateDeferred: () => (hydration ??= loadSongs()),
+
+      changeSort(changes) {
+        const sort = { ...get().sort, ...changes };
+        set({ sort, sortedSongs: sortSongs(get().sortedSongs, sort) });
+        void sortRecord.save(sort);
+      },
+
+      addSongs: (songs) => songList.append(songs).finally(publishSongs),
+      renameSong: (id, tags) => songList.update(id, tags).finally(publishSongs),
+
+      async deleteSong(id) {
+        const removeSong = () => songList.remove(id).finally(publishSongs);
+        if (get().songsById.get(id)?.source !== 'imported') return removeSong();
+        return (await songDirectories.runTransaction(id, removeSong)) ?? false;
+      },
+
       async setSongAvailable(id, isAvailable) {
         if (get().songsById.get(id)?.isAvailable === isAvailable) return;
-        await updateList((songs) => updateById(songs, id, { isAvailable }));
+        await songList.update(id, { isAvailable }).finally(publishSongs);
       },
-      getPlaybackUri: (song) => Promise.resolve(song.fileUri),
-      getArtworkUri: (song) => Promise.resolve(song.artworkUri),
+
+      getPlaybackUri: (song) => fileStorage.resolveUri(song.fileUri),
+
+      async getArtworkUri({ id, artworkUri, assetId }) {
+        try {
+          if (artworkUri) return await fileStorage.resolveUri(artworkUri);
+          if (assetId) return (await mediaLibrary.getArtworkUri(assetId)) ?? undefined;
+        } catch (error) {
+          logFailure(`get the artwork of song ${id}`, error);
+        }
+        return undefined;
+      },
     };
   });
 }

@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { Song } from '@tactwell/core/library';
+import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppStore } from '@/hooks/useAppStore';
+import { spacing } from '@/theme/tokens';
+import { SongRow } from './SongRow';
+
+// Otherwise the list follows its first visible song to wherever a sort or a rename moves it.
+const SCROLL_ANCHORING = { disabled: true };
+
+const renderSong: ListRenderItem<Song> = ({ item }) => <SongRow song={item} />;
+const getSongId = (song: Song) => song.id;
+
+export function SongList() {
+  const songs = useAppStore('library', (state) => state.sortedSongs);
+  const sort = useAppStore('library', (state) => state.sort);
+  const list = useRef<FlashListRef<Song>>(null);
+  const scrollOffset = useRef(0);
+
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [sort]);
+
+  // In a hidden screen rows can measure 0, which makes FlashList mount all of them.
+  if (!useIsFocused()) return null;
+
+  return (
+    <FlashList
+      ref={list}
+      testID="song-list"
+      data={songs}
+      renderItem={renderSong}
+      keyExtractor={getSongId}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onScroll={(event) => (scrollOffset.current = event.nativeEvent.contentOffset.y)}
+      onLoad={() => list.current?.scrollToOffset({ offset: scrollOffset.current, animated: false })}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.block, paddingBottom: spacing.md },
+});

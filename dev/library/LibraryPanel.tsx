@@ -1,0 +1,25 @@
+import { useStore } from 'zustand';
+import { deleteFiles } from './browserFileStorage';
+import { generateDeviceSongs } from './deviceSongs';
+import { deviceState } from './simulatedMediaLibrary';
+
+const SONG_COUNTS = [1_700, 17_000];
+
+export function LibraryPanel() {
+  const { assets } = useStore(deviceState);
+  return (
+    <section>
+      <h2>Songs on the phone</h2>
+      <p>A scan finds {assets.length}</p>
+      {SONG_COUNTS.map((count) => (
+        <button
+          key={count}
+          onClick={() => deviceState.setState({ assets: generateDeviceSongs(count) })}
+        >
+          Simulate {count}
+        </button>
+      ))}
+      <button onClick={() => void deleteFiles('')}>Erase all audio files</button>
+    </section>
+  );
+}
