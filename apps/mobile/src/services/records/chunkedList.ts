@@ -15,6 +15,7 @@ export interface ChunkedList<Item> {
   append(items: Iterable<Item>): Promise<boolean>;
   update(id: string, changes: Partial<Item>): Promise<boolean>;
   remove(id: string): Promise<boolean>;
+  clear(): Promise<boolean>;
 }
 
 interface Chunk<Item> {
@@ -108,11 +109,20 @@ export function openChunkedList<Item extends { id: string }>(
     return !chunk || saveChunk(chunk, getNextItems(chunk.items));
   }
 
+  async function clearChunks(): Promise<boolean> {
+    await load();
+    for (const chunk of chunks) {
+      if (chunk.items.length > 0 && !(await saveChunk(chunk, []))) return false;
+    }
+    return true;
+  }
+
   return {
     load,
     getItems: () => chunks.flatMap(({ items }) => items),
     append: (items) => enqueue(appendItems, items),
     update: (id, changes) => enqueue(editChunkOf, id, (items) => updateById(items, id, changes)),
     remove: (id) => enqueue(editChunkOf, id, (items) => removeById(items, id)),
+    clear: () => enqueue(clearChunks),
   };
 }
