@@ -13,6 +13,7 @@ import { checkInfoPlist } from './checks/infoPlist.ts';
 import { checkKotlinPackages } from './checks/kotlinPackages.ts';
 import { checkPodspecs } from './checks/podspecs.ts';
 import { checkSourceSyntax } from './checks/sourceSyntax.ts';
+import { checkTagReader } from './checks/tagReader.ts';
 import { checkXcodeProject } from './checks/xcodeProject.ts';
 import { checkXmlSyntax } from './checks/xmlSyntax.ts';
 import { OUTPUT_DIRECTORY, PLATFORMS } from './project.ts';
@@ -48,4 +49,5 @@ for (const platform of PLATFORMS) {
   await runCheck(`Bundle sources (${platform})`, () => checkBundleSources(platform));
   await runCheck(`Hermes bytecode (${platform})`, () => checkHermesBytecode(platform));
 }
+await runCheck('Tag reader', checkTagReader);
 await runCheck('Entry point', checkEntryPoint);

@@ -2,10 +2,10 @@ import path from 'node:path';
 import { NODE_MODULES_DIRECTORY, runCommand, type Platform } from '../project.ts';
 import { getBundlePath } from './bundle.ts';
 
-const HOST = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+export const HERMES_HOST = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMES_COMPILER = path.join(
   NODE_MODULES_DIRECTORY,
-  `hermes-compiler/hermesc/${HOST}/hermesc`,
+  `hermes-compiler/hermesc/${HERMES_HOST}/hermesc`,
 );
 
 /** Hermes compiles the release bundle. */

@@ -19,7 +19,7 @@ export function ScanPermissionSheet() {
       <EmptyState
         icon={FolderLock}
         title="Music access is off"
-        message="Tactwell needs it to find the songs on this phone. Allow it in settings, then scan again."
+        message="Tactwell needs it to find your songs. Allow it in settings, then scan again."
       >
         <Button label="Open settings" variant="primary" size="large" onPress={handleOpenSettings} />
       </EmptyState>

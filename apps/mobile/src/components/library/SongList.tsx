@@ -11,7 +11,6 @@ import { SongRow } from './SongRow';
 const SCROLL_ANCHORING = { disabled: true };
 
 const renderSong: ListRenderItem<Song> = ({ item }) => <SongRow song={item} />;
-const getSongId = (song: Song) => song.id;
 
 export function SongList() {
   const songs = useAppStore('library', (state) => state.sortedSongs);
@@ -24,13 +23,13 @@ export function SongList() {
   // In a hidden screen rows can measure 0, which makes FlashList mount all of them.
   if (!useIsFocused()) return null;
 
+  // Rows are keyed by index, so that their focus order matches their position after a sort.
   return (
     <FlashList
       ref={list}
       testID="song-list"
       data={songs}
       renderItem={renderSong}
-      keyExtractor={getSongId}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onScroll={(event) => (scrollOffset.current = event.nativeEvent.contentOffset.y)}
       onLoad={() => list.current?.scrollToOffset({ offset: scrollOffset.current, animated: false })}
