@@ -1,6 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { matchesSample, readSample, SAMPLES, type SampleResult } from '../../../test/library/samples.ts';
+import {
+  matchesSample,
+  readSample,
+  SAMPLES,
+  type SampleResult,
+} from '../../../test/library/samples.ts';
 import { NODE_MODULES_DIRECTORY, OUTPUT_DIRECTORY, readText, runCommand } from '../project.ts';
 import { HERMES_HOST } from './hermesBytecode.ts';
 
