@@ -9,6 +9,7 @@ const EVENTS_BY_LABEL: Record<string, AudioSystemEvent> = {
   'Unplug headphones': { type: 'headphonesDisconnected' },
   'Lock screen: pause': { type: 'remotePause' },
   'Lock screen: play': { type: 'remotePlay' },
+  'Headset button': { type: 'remoteToggle' },
   'Dismiss notification': { type: 'notificationDismissed' },
 };
 
@@ -27,6 +28,8 @@ export function AudioPanel({ audioPlatform }: { audioPlatform: SimulatedAudioPla
           {label}
         </button>
       ))}
+      <button onClick={audioPlatform.pressPrevious}>Lock screen: previous</button>
+      <button onClick={audioPlatform.pressNext}>Lock screen: next</button>
     </section>
   );
 }

@@ -5,4 +5,6 @@ export type AudioSystemEvent =
   | { type: 'headphonesDisconnected' }
   | { type: 'remotePause' }
   | { type: 'remotePlay' }
+  /** A headset's one play/pause button on iOS. Android resolves it to Play or Pause itself. */
+  | { type: 'remoteToggle' }
   | { type: 'notificationDismissed' };

@@ -115,6 +115,10 @@ export function applySystemEvent(
       return silenceOutput(state, createSuspension(state, 'remotePause'));
     case 'remotePlay':
       return state.suspension ? resumeSuspended(state) : { state, clientsToResume: ['player'] };
+    case 'remoteToggle': {
+      const isSounding = omitClient(state.activeClients, 'recorder').length > 0;
+      return applySystemEvent(state, { type: isSounding ? 'remotePause' : 'remotePlay' }, source);
+    }
     case 'notificationDismissed':
       return { state: { ...state, suspension: removeFromSuspension(state.suspension, 'mixer') } };
   }

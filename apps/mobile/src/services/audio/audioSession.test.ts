@@ -19,7 +19,9 @@ async function startClients(...initialIds) {
   const clients = {};
 
   async function activateClient(id) {
-    if (await clients[id].activate()) runningIds.add(id);
+    if (!(await clients[id].activate())) return;
+    runningIds.add(id);
+    if (id === 'player') platform.requestPlayerFocus();
   }
 
   for (const id of CLIENT_IDS) {
@@ -29,8 +31,7 @@ async function startClients(...initialIds) {
     });
     clients[id].setNotificationText({ title: id, subtitle: id });
   }
-  // As on iOS, the player's library reports every event too.
-  platform.addSystemListener(session.handlePlayerEvent);
+  platform.connectPlayer({ onSystemEvent: session.handlePlayerEvent });
 
   const phone = {
     audio,
@@ -73,6 +74,12 @@ it.each([
     'unplugging during a call cancels the resume',
     ['interruptionBegan', 'headphonesDisconnected', 'interruptionEnded'],
     [],
+  ],
+  ['a headset press stops everything', ['remoteToggle'], []],
+  [
+    'a second headset press resumes the song and mix',
+    ['remoteToggle', 'remoteToggle'],
+    ['mixer', 'player'],
   ],
   ['remote pause stops everything', ['remotePause'], []],
   ['remote play resumes the song and mix', ['remotePause', 'remotePlay'], ['mixer', 'player']],
@@ -182,6 +189,7 @@ describe('after any sequence of actions', () => {
           'headphonesDisconnected',
           'remotePause',
           'remotePlay',
+          'remoteToggle',
           'notificationDismissed',
         ),
       ),

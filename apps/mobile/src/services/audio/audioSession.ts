@@ -14,12 +14,10 @@ import type { AudioContext } from 'react-native-audio-api';
 import { logFailure } from '../logging';
 import { createAudioOutput } from './audioOutput';
 import type { AudioPlatform } from './AudioPlatform';
+import { createDuplicateCommandFilter } from './duplicateCommandFilter';
 import { createNotificationUpdater, type NotificationText } from './playbackNotification';
 
 export const AUDIO_START_ERROR_MESSAGE = 'Couldn’t start the sound. End any call and try again.';
-
-/** On iOS both audio libraries report each remote command. Reports this close are one press. */
-const DUPLICATE_COMMAND_WINDOW_MS = 300;
 
 export interface AudioClientHandlers {
   /** Stop at once and show it. Do not call `deactivate`, which would also cancel the resume. */
@@ -51,8 +49,8 @@ export interface AudioSession {
 /** Applies core's audio-sharing decisions to the clients and to the platform. */
 export function createAudioSession(platform: AudioPlatform): AudioSession {
   let state = IDLE_AUDIO_SESSION;
-  let lastRemotePlay: { source: FocusHolder; timeMs: number } | undefined;
   const handlersByClient = new Map<AudioClientId, AudioClientHandlers>();
+  const isDuplicateCommand = createDuplicateCommandFilter();
   const output = createAudioOutput(platform, () => state);
   const notification = createNotificationUpdater(platform, () => state);
 
@@ -102,18 +100,8 @@ export function createAudioSession(platform: AudioPlatform): AudioSession {
     }
   }
 
-  function isDuplicateRemotePlay(source: FocusHolder): boolean {
-    const previous = lastRemotePlay;
-    lastRemotePlay = { source, timeMs: Date.now() };
-    return (
-      previous !== undefined &&
-      previous.source !== source &&
-      Math.abs(lastRemotePlay.timeMs - previous.timeMs) < DUPLICATE_COMMAND_WINDOW_MS
-    );
-  }
-
   function handleEvent(event: AudioSystemEvent, source: FocusHolder): void {
-    if (event.type === 'remotePlay' && isDuplicateRemotePlay(source)) return;
+    if (isDuplicateCommand(event, source)) return;
     applyAndRelease(applySystemEvent(state, event, source));
   }
 

@@ -3,8 +3,8 @@ import type { StoreDependencies } from '../StoreDependencies';
 import { createPlayerStore } from './playerStore';
 
 export function createPlayerStores(
-  _dependencies: StoreDependencies,
-  _libraryStores: ReturnType<typeof createLibraryStores>,
+  dependencies: StoreDependencies,
+  { library }: ReturnType<typeof createLibraryStores>,
 ) {
-  return { player: createPlayerStore() };
+  return { player: createPlayerStore(dependencies, library) };
 }

@@ -1,0 +1,64 @@
+import {
+  getCurrentSongId,
+  playbackCursorRecord,
+  restoreQueue,
+  type PlaybackMode,
+  type PlaybackQueue,
+} from '@tactwell/core/playback';
+import type { Records } from '../records/records';
+import { openSongIdList } from './songIdList';
+
+/** Measured in playback position, because Android pauses timers in the background. */
+const PROGRESS_SAVE_INTERVAL_MS = 5000;
+
+interface Playback {
+  queue: PlaybackQueue;
+  positionMs: number;
+}
+
+export type PlaybackStorage = ReturnType<typeof createPlaybackStorage>;
+
+export function createPlaybackStorage(records: Records) {
+  const cursorRecord = records.open(playbackCursorRecord);
+  const queueList = openSongIdList(records, 'queue');
+  const shuffleOrderList = openSongIdList(records, 'shuffleOrder');
+  let savedPositionMs = 0;
+  let wasCursorSaved = true;
+
+  async function saveCursor({ queue, positionMs }: Playback): Promise<void> {
+    savedPositionMs = positionMs;
+    const songId = getCurrentSongId(queue);
+    wasCursorSaved = await cursorRecord.save({ songId, positionMs, mode: queue.mode });
+  }
+
+  return {
+    saveCursor,
+
+    async loadMode(): Promise<PlaybackMode> {
+      const { value: cursor } = await cursorRecord.load();
+      return cursor.mode;
+    },
+
+    async loadPlayback(isInLibrary: (songId: string) => boolean): Promise<Playback> {
+      const [queue, shuffleOrder] = await Promise.all([queueList.load(), shuffleOrderList.load()]);
+      const { value: cursor } = await cursorRecord.load();
+      return {
+        queue: restoreQueue(cursor, { queue, shuffleOrder }, isInLibrary),
+        positionMs: cursor.positionMs,
+      };
+    },
+
+    savePlayback(playback: Playback): void {
+      const { songIds, playOrder, mode } = playback.queue;
+      queueList.save(songIds);
+      shuffleOrderList.save(mode === 'shuffle' ? playOrder : []);
+      void saveCursor(playback);
+    },
+
+    /** Throttles `saveCursor`. After a failure it stops, so that the error is not repeated. */
+    saveProgress(playback: Playback): void {
+      const isDue = Math.abs(playback.positionMs - savedPositionMs) >= PROGRESS_SAVE_INTERVAL_MS;
+      if (isDue && wasCursorSaved) void saveCursor(playback);
+    },
+  };
+}
