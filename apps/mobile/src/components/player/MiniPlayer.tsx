@@ -1,3 +1,75 @@
+import { useKeyboard } from '@react-native-community/hooks';
+import type { Song } from '@tactwell/core/library';
+import { View } from 'react-native';
+import { useSongArtwork } from '@/components/library/useSongArtwork';
+import { Card } from '@/components/ui/Card';
+import { CappedFontScale } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { TrackSummary } from '@/components/ui/TrackSummary';
+import { useAppStore } from '@/hooks/useAppStore';
+import { sizes, spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/useTheme';
+import { NowPlayingSheet } from './NowPlayingSheet';
+import { NextButton, PlayPauseButton } from './PlaybackButtons';
+import { ProgressLine } from './ProgressLine';
+import { useCurrentSong } from './useCurrentSong';
+
+const ARTWORK_SIZE = 44;
+
+/** Takes layout space while a song is loaded and the keyboard is closed. */
 export function MiniPlayer() {
-  return null;
+  const song = useCurrentSong();
+  const { keyboardShown } = useKeyboard();
+  return song && !keyboardShown ? <MiniPlayerCard song={song} /> : null;
 }
+
+function MiniPlayerCard({ song }: { song: Song }) {
+  const styles = useStyles();
+  const openOverlay = useAppStore('overlay', (state) => state.openOverlay);
+  const artworkUri = useSongArtwork(song);
+  const { title, artist, durationMs } = song;
+
+  return (
+    <View role="region" aria-label="Mini player" style={styles.container}>
+      <Card style={styles.card}>
+        <Touchable
+          aria-label={`Now Playing: ${title}, ${artist}`}
+          onPress={() => openOverlay(<NowPlayingSheet />)}
+          style={styles.summary}
+        >
+          <CappedFontScale>
+            <TrackSummary
+              title={title}
+              artist={artist}
+              artworkUri={artworkUri}
+              artworkSize={ARTWORK_SIZE}
+            />
+          </CappedFontScale>
+        </Touchable>
+        <PlayPauseButton iconSize={sizes.icon} color="background" backgroundColor="textPrimary" />
+        <NextButton iconSize={sizes.icon} />
+        <ProgressLine durationMs={durationMs} />
+      </Card>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
+  container: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    paddingHorizontal: spacing.block,
+    paddingBottom: spacing.sm,
+  },
+  card: {
+    height: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    backgroundColor: isDark ? colors.containerLow : colors.surface,
+    boxShadow: '0 2px 8px rgba(0, 0, 0, 0.08)',
+  },
+  summary: { flex: 1, marginRight: spacing.md },
+}));
