@@ -1,3 +1,8 @@
+import { useAppStore } from '@/hooks/useAppStore';
+import { SignedInSection } from './SignedInSection';
+import { SignedOutSection } from './SignedOutSection';
+
 export function AccountSection() {
-  return null;
+  const account = useAppStore('account', (state) => state.account);
+  return account ? <SignedInSection account={account} /> : <SignedOutSection />;
 }

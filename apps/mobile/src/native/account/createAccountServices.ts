@@ -1,5 +1,11 @@
 import type { AccountServices } from '@/services/account/AccountServices';
+import { appleSignIn } from './appleSignIn';
+import { googleSignIn } from './googleSignIn';
+import { keychain } from './keychain';
 
 export function createAccountServices(): AccountServices {
-  return {};
+  return {
+    signInMethods: [appleSignIn, googleSignIn].filter((method) => method !== null),
+    keychain,
+  };
 }

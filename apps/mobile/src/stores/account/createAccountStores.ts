@@ -1,5 +1,6 @@
 import type { StoreDependencies } from '../StoreDependencies';
+import { createAccountStore } from './accountStore';
 
-export function createAccountStores(_dependencies: StoreDependencies) {
-  return {};
+export function createAccountStores(dependencies: StoreDependencies) {
+  return { account: createAccountStore(dependencies) };
 }

@@ -1,0 +1,36 @@
+import LogIn from 'lucide-react-native/icons/log-in';
+import { ActivityIndicator } from 'react-native';
+import { CardSection } from '@/components/ui/CardSection';
+import { ListRow } from '@/components/ui/ListRow';
+import { useAppStore, useStores } from '@/hooks/useAppStore';
+import { useTheme } from '@/theme/useTheme';
+import { PROVIDER_NAMES } from './providerNames';
+
+export function SignedOutSection() {
+  const { colors } = useTheme();
+  const { signInMethods, signIn } = useStores().account.getState();
+  const pendingProvider = useAppStore('account', (state) => state.pendingProvider);
+  if (signInMethods.length === 0) return null;
+
+  return (
+    <CardSection
+      title="Account"
+      footnote="Signing in is optional. Your songs, mixes, presets and history stay on this phone."
+    >
+      {signInMethods.map((method) => (
+        <ListRow
+          key={method.provider}
+          label={`Sign in with ${PROVIDER_NAMES[method.provider]}`}
+          icon={LogIn}
+          color="accent"
+          disabled={pendingProvider !== null}
+          onPress={() => void signIn(method)}
+        >
+          {method.provider === pendingProvider && (
+            <ActivityIndicator aria-hidden color={colors.accent} />
+          )}
+        </ListRow>
+      ))}
+    </CardSection>
+  );
+}
