@@ -1,3 +1,8 @@
+import type { RecognitionServices } from '@/services/recognition/RecognitionServices';
+import { browserRecorder } from './browserRecorder';
+import { NearbyTunePanel } from './NearbyTunePanel';
+
 export function createRecognitionStandIns() {
-  return { services: {}, panel: null };
+  const services: RecognitionServices = { recorder: browserRecorder };
+  return { services, panel: <NearbyTunePanel /> };
 }

@@ -1,5 +1,6 @@
 import type { RecognitionServices } from '@/services/recognition/RecognitionServices';
+import { recorder } from './recorder';
 
 export function createRecognitionServices(): RecognitionServices {
-  return {};
+  return { recorder };
 }

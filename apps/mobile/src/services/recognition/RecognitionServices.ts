@@ -1,1 +1,5 @@
-export type RecognitionServices = object;
+import type { Recorder } from './Recorder';
+
+export interface RecognitionServices {
+  recorder: Recorder;
+}

@@ -1,5 +1,8 @@
 import type { StoreDependencies } from '../StoreDependencies';
+import { createHistoryStore } from './historyStore';
+import { createRecognitionStore } from './recognitionStore';
 
-export function createRecognitionStores(_dependencies: StoreDependencies) {
-  return {};
+export function createRecognitionStores(dependencies: StoreDependencies) {
+  const history = createHistoryStore(dependencies);
+  return { history, recognition: createRecognitionStore(dependencies, history) };
 }

@@ -1,0 +1,21 @@
+import type { ListeningMode } from '@tactwell/core/recognition';
+import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
+import { useAppStore, useStores } from '@/hooks/useAppStore';
+
+const MODE_OPTIONS: SegmentOption<ListeningMode>[] = [
+  { value: 'once', label: 'Once' },
+  { value: 'keepListening', label: 'Keep Listening' },
+];
+
+export function ModeSwitch() {
+  const mode = useAppStore('recognition', (state) => state.mode);
+  const { selectMode } = useStores().recognition.getState();
+  return (
+    <SegmentedControl
+      label="Listening mode"
+      options={MODE_OPTIONS}
+      value={mode}
+      onChange={selectMode}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { expect, it } from 'vitest';
+import {
+  advanceSeconds,
+  launchRecognition,
+  respondWithMatch,
+  respondWithNoMatch,
+} from '@test/recognition/launchRecognition.ts';
+
+it('stops the metronome before recording and does not restart it', async () => {
+  const app = await launchRecognition();
+  await app.metronome.getState().startPlayback();
+  await app.listenForSeconds(0);
+  expect(app.metronome.getState().status).toBe('stopped');
+  expect(app.recorder.recordings).toHaveLength(0);
+
+  await advanceSeconds(20);
+  expect(app.metronome.getState().status).toBe('stopped');
+  expect(app.recorder.recordings).toHaveLength(1);
+});
+
+it.each([
+  ['the limit', 10, true],
+  ['the permission', 0, false],
+])('interrupts nothing when refused by %s', async (_name, spentUseCount, isGranted) => {
+  const app = await launchRecognition({ spentUseCount });
+  app.permissions.requestPermission.mockResolvedValue(isGranted);
+  await app.metronome.getState().startPlayback();
+  await app.listenForSeconds(1);
+  expect(app.metronome.getState().status).toBe('playing');
+});
+
+it('starts another sound only after the recorder has stopped', async () => {
+  const app = await launchRecognition();
+  app.recorder.latencyMs = 500;
+  await app.listenForSeconds(3);
+  void app.metronome.getState().startPlayback();
+  await advanceSeconds(0.4);
+  expect(app.getState().status).toBe('idle');
+  expect(app.metronome.getState().status).toBe('starting');
+
+  await advanceSeconds(0.2);
+  expect(app.metronome.getState().status).toBe('playing');
+});
+
+it('stops on a call and does not resume after it', async () => {
+  const app = await launchRecognition({ mode: 'keepListening' });
+  await app.listenForSeconds(3);
+  app.audioPlatform.raiseEvent({ type: 'interruptionBegan' });
+  app.audioPlatform.raiseEvent({ type: 'interruptionEnded', shouldResume: true });
+  await advanceSeconds(30);
+  expect(app.recorder.recordings).toMatchObject([{ isActive: false }]);
+  expect(app.getState()).toMatchObject({ status: 'idle', result: null });
+});
+
+it('keeps the screen awake between the cycles of a run', async () => {
+  const app = await launchRecognition({ mode: 'keepListening', responses: [respondWithNoMatch] });
+  await app.listenForSeconds(12);
+  expect(app.audioPlatform.state.getState().isScreenAwake).toBe(true);
+});
+
+it('releases the audio session without waiting for the response', async () => {
+  const app = await launchRecognition({ responses: [respondWithMatch('A', { delayMs: 5000 })] });
+  await app.listenForSeconds(11);
+  expect(app.audioPlatform.state.getState()).toMatchObject({
+    isScreenAwake: false,
+    isFocusHeld: false,
+  });
+});
