@@ -20,7 +20,7 @@ interface SliderProps {
   accessibilityStep: number;
   onChange: (value: number) => void;
   /** Called after the last `onChange` of a gesture. */
-  onCommit: (value: number) => void;
+  onCommit?: (value: number) => void;
   thumbSize?: number;
   /** Draws the slider without its accent. It still responds. */
   inactive?: boolean;
@@ -51,7 +51,7 @@ export function Slider({
 
   function commitValue(nextValue: number) {
     onChange(nextValue);
-    onCommit(nextValue);
+    onCommit?.(nextValue);
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {

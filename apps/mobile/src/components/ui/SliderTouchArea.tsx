@@ -9,6 +9,8 @@ import {
 
 /** Horizontal movement that starts a drag. Until then, a surrounding list may take the touch. */
 const DRAG_THRESHOLD = 4;
+/** Vertical movement before a drag starts that makes the touch a scroll, which sets no value. */
+const SCROLL_THRESHOLD = 10;
 /** Well above the default of 500 ms, so that a slow press sets the value too. */
 const MAX_TAP_DURATION_MS = 10_000;
 
@@ -25,12 +27,14 @@ export const SliderTouchArea = memo(function SliderTouchArea({
   const drag = usePanGesture({
     runOnJS: true,
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    failOffsetY: [-SCROLL_THRESHOLD, SCROLL_THRESHOLD],
     onUpdate: ({ x }) => onDrag(x),
     onDeactivate: ({ x }) => onRelease(x),
   });
   const tap = useTapGesture({
     runOnJS: true,
     maxDuration: MAX_TAP_DURATION_MS,
+    maxDeltaY: SCROLL_THRESHOLD,
     onActivate: ({ x }) => onRelease(x),
   });
 

@@ -10,7 +10,7 @@ interface VolumeSliderProps extends Pick<
   /** From 0 to 1. */
   volume: number;
   onChange: (volume: number) => void;
-  onCommit: () => void;
+  onCommit?: () => void;
 }
 
 export function formatVolume(volume: number): string {
