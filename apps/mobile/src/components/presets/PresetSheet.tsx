@@ -1,15 +1,11 @@
 import { MAX_PRESET_NAME_LENGTH, type Preset } from '@tactwell/core/presets';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Save from 'lucide-react-native/icons/save';
-import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
 import { ClickOptionsSummary } from '@/components/metronome/ClickOptionsSummary';
-import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
-import { NameDialog } from '@/components/overlay/NameDialog';
 import { useCurrentOverlay } from '@/components/overlay/OverlayContext';
+import { RenameDeleteMenuItems } from '@/components/overlay/RenameDeleteMenuItems';
 import { Sheet } from '@/components/overlay/Sheet';
-import { SheetMenuItem } from '@/components/overlay/SheetMenuItem';
 import { useOverlaySubmit } from '@/components/overlay/useOverlaySubmit';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
@@ -47,30 +43,12 @@ export function PresetSheet({ preset }: { preset: Preset }) {
           <ListRow label="Revert" icon={Undo2} onPress={handleRevert} />
         </>
       )}
-      <SheetMenuItem
-        label="Rename"
-        icon={Pencil}
-        dialog={
-          <NameDialog
-            title="Rename preset"
-            initialName={name}
-            maxLength={MAX_PRESET_NAME_LENGTH}
-            onSave={(newName) => renamePreset(id, newName)}
-          />
-        }
-      />
-      <SheetMenuItem
-        label="Delete"
-        icon={Trash}
-        color="error"
-        dialog={
-          <ConfirmDialog
-            title="Delete preset?"
-            message={`“${name}” will be deleted. Your current settings stay as they are.`}
-            confirmLabel="Delete"
-            onConfirm={() => deletePreset(id)}
-          />
-        }
+      <RenameDeleteMenuItems
+        itemType="preset"
+        name={name}
+        maxNameLength={MAX_PRESET_NAME_LENGTH}
+        onRename={(newName) => renamePreset(id, newName)}
+        onDelete={() => deletePreset(id)}
       />
     </Sheet>
   );

@@ -6,6 +6,7 @@ import {
   type ClickVoice,
 } from '@tactwell/core/metronome';
 import type { AudioBufferSourceNode, BaseAudioContext } from 'react-native-audio-api';
+import { createBufferSource } from '../audio/bufferSource';
 
 /** Returns a function that renders a click buffer into a source node that is not yet started. */
 export function createClickSourceFactory(context: BaseAudioContext) {
@@ -24,15 +25,6 @@ export function createClickSourceFactory(context: BaseAudioContext) {
     for (const { frame, voice } of listClicks(clickBuffer)) {
       buffer.copyToChannel(getClickSamples(clickBuffer.pattern.clickSound, voice), 0, frame);
     }
-
-    const source = context.createBufferSource();
-    source.buffer = buffer;
-    if (clickBuffer.type === 'loop') {
-      source.loop = true;
-      // Assigning `buffer` sets the native `loopEnd` to a duration that can truncate to one frame
-      // short on every repetition. A value past the end is clamped to the exact length.
-      source.loopEnd = buffer.duration + 1;
-    }
-    return source;
+    return createBufferSource(context, buffer, { loop: clickBuffer.type === 'loop' });
   };
 }
