@@ -1,5 +1,9 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { OfflineAudioContext } from 'node-web-audio-api';
 import type { AudioContext } from 'react-native-audio-api';
+import { copySamples } from './decodeWav.ts';
+import { createOfflineGain } from './offlineGain.ts';
 
 interface ScheduledSource {
   endSeconds: number;
@@ -52,6 +56,12 @@ export function createOfflineAudio({ sampleRate = 48_000, durationSeconds = 1 } 
     return adaptedNode;
   }
 
+  /** Vitest imports an asset as its path from the repository root. */
+  async function decodeAudioData(assetUrl: string) {
+    const bytes = await readFile(join(import.meta.dirname, '../..', assetUrl));
+    return offlineContext.decodeAudioData(new Uint8Array(bytes).buffer);
+  }
+
   function setState(state: string): Promise<void> {
     context.state = state;
     return Promise.resolve();
@@ -63,8 +73,10 @@ export function createOfflineAudio({ sampleRate = 48_000, durationSeconds = 1 } 
     state: 'suspended',
     destination: offlineContext.destination,
     createBuffer: offlineContext.createBuffer.bind(offlineContext),
-    createGain: offlineContext.createGain.bind(offlineContext),
+    createGain: () => createOfflineGain(offlineContext),
+    createWaveShaper: offlineContext.createWaveShaper.bind(offlineContext),
     createBufferSource,
+    decodeAudioData,
     resume: () => setState('running'),
     suspend: () => setState('suspended'),
   };
@@ -86,11 +98,7 @@ export function createOfflineAudio({ sampleRate = 48_000, durationSeconds = 1 } 
 
     async renderSamples(): Promise<Float32Array> {
       for (const source of sources) source.commitStop();
-      const buffer = await offlineContext.startRendering();
-      // getChannelData() is a view of native memory that is freed with `buffer`.
-      const samples = new Float32Array(buffer.length);
-      buffer.copyFromChannel(samples, 0);
-      return samples;
+      return copySamples(await offlineContext.startRendering());
     },
   };
 }
