@@ -35,7 +35,9 @@
       processor.port.onmessage = ({ data }) => {
         if (data === 'ready') return resolve();
         recording.frameCount = data.frame + BLOCK_FRAMES;
-        if (data.samples) recording.blocks[data.frame / BLOCK_FRAMES] = data.samples;
+        if (!data.samples) return;
+        recording.blocks[data.frame / BLOCK_FRAMES] = data.samples;
+        recording.onSound?.();
       };
     });
   }
@@ -76,6 +78,7 @@
   window.audioCapture = {
     getContext: () => latestRecording.context,
     getFrameCount: () => latestRecording.frameCount,
+    waitForSound: () => new Promise((resolve) => (latestRecording.onSound = resolve)),
     getSamples(startFrame) {
       const { blocks, frameCount } = latestRecording;
       const samples = new Float32Array(frameCount);

@@ -7,6 +7,8 @@ declare global {
   const audioCapture: {
     getContext(): AudioContext;
     getFrameCount(): number;
+    /** Resolves when the next block that is not silent has been rendered. */
+    waitForSound(): Promise<void>;
     getSamples(startFrame: number): Float32Array;
   };
 }
@@ -56,4 +58,20 @@ export async function blockMainThread(page: Page, durationMs: number): Promise<v
     const endTime = performance.now() + duration;
     while (performance.now() < endTime);
   }, durationMs);
+}
+
+/** Returns the RMS level of each whole second captured from `startFrame` on. */
+export function getCapturedLevels(page: Page, startFrame: number): Promise<number[]> {
+  return page.evaluate((frame) => {
+    const samples = audioCapture.getSamples(frame);
+    const { sampleRate } = audioCapture.getContext();
+    return Array.from({ length: Math.floor(samples.length / sampleRate) }, (_, second) => {
+      const window = samples.subarray(second * sampleRate, (second + 1) * sampleRate);
+      return Math.sqrt(window.reduce((sum, sample) => sum + sample ** 2, 0) / sampleRate);
+    });
+  }, startFrame);
+}
+
+export async function waitForSuspendedContext(page: Page): Promise<void> {
+  await page.waitForFunction(() => audioCapture.getContext().state === 'suspended');
 }

@@ -1,0 +1,68 @@
+import { matchesLayers, type Mix } from '@tactwell/core/mixer';
+import Check from 'lucide-react-native/icons/check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useAppStore } from '@/hooks/useAppStore';
+import { radii, spacing } from '@/theme/tokens';
+import { formatLayers } from './formatLayers';
+import { SavedMixSheet } from './SavedMixSheet';
+
+export function SavedMixRow({ mix }: { mix: Mix }) {
+  const { name, layers } = mix;
+  const isLoaded = useAppStore('mixer', (state) => matchesLayers(state.channels, layers));
+  const loadLayers = useAppStore('mixer', (state) => state.loadLayers);
+  const openOverlay = useAppStore('overlay', (state) => state.openOverlay);
+
+  const labelParts = [name, formatLayers(layers, ', ')];
+  if (isLoaded) labelParts.push('loaded');
+
+  return (
+    <Card style={styles.row}>
+      <Touchable
+        aria-label={labelParts.join(', ')}
+        onPress={() => loadLayers(layers)}
+        style={styles.loadButton}
+      >
+        <View style={styles.labels}>
+          <Text variant="rowTitle" numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="detail" color="textSecondary" numberOfLines={1}>
+            {formatLayers(layers)}
+          </Text>
+        </View>
+        {isLoaded && <Icon icon={Check} color="accent" />}
+      </Touchable>
+      <IconButton
+        icon={Ellipsis}
+        aria-label={`Rename or delete ${name}`}
+        onPress={() => openOverlay(<SavedMixSheet mix={mix} />)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.xs,
+    borderRadius: radii.tile,
+  },
+  loadButton: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.xs,
+    paddingLeft: spacing.card,
+  },
+  labels: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import { MAX_MIX_NAME_LENGTH, type Mix } from '@tactwell/core/mixer';
+import { StyleSheet } from 'react-native';
+import { RenameDeleteMenuItems } from '@/components/overlay/RenameDeleteMenuItems';
+import { Sheet } from '@/components/overlay/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useStores } from '@/hooks/useAppStore';
+import { spacing } from '@/theme/tokens';
+import { formatLayers } from './formatLayers';
+
+export function SavedMixSheet({ mix: { id, name, layers } }: { mix: Mix }) {
+  const { renameMix, deleteMix } = useStores().savedMixes.getState();
+
+  return (
+    <Sheet title={name}>
+      <Text color="textSecondary" style={styles.summary}>
+        {formatLayers(layers)}
+      </Text>
+      <RenameDeleteMenuItems
+        itemType="mix"
+        name={name}
+        maxNameLength={MAX_MIX_NAME_LENGTH}
+        onRename={(newName) => renameMix(id, newName)}
+        onDelete={() => deleteMix(id)}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { marginBottom: spacing.md },
+});
