@@ -37,8 +37,17 @@ it.each(['Été', 'Voilà', '夜の雨', '100% 🌞'])(
   },
 );
 
-it.each(['Señal', 'SÃO PAULO', '«ÉTÉ»', 'a%20b'])('leaves "%s" unchanged', (title) => {
+it.each(['Señal', 'SÃO PAULO', '«ÉTÉ»', '«café»', 'a%20b'])('leaves "%s" unchanged', (title) => {
   expect(cleanTags({ title }, '').title).toBe(title);
+});
+
+it('repairs UTF-8 that was cut inside a character', () => {
+  const title = Buffer.from('夜の雨').toString('latin1', 0, 8);
+  expect(cleanTags({ title }, '').title).toBe('夜の');
+});
+
+it('repairs Windows-1252 that was read as Latin-1', () => {
+  expect(cleanTags({ title: 'Don\x92t \x96 C\x9Cur \x80\x9F' }, '').title).toBe('Don’t – Cœur €Ÿ');
 });
 
 it('truncates a long tag between code points', () => {

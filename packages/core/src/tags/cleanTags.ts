@@ -21,20 +21,34 @@ export interface SongTags {
 
 const UNTITLED = 'Untitled';
 const FILE_EXTENSION = /(.)\.(?=\d*[a-z])[a-z\d]{2,4}$/i;
-const UTF8_SEQUENCE_AS_LATIN1 = /[\xC2-\xF4][\x80-\xBF]/;
+const UTF8_SEQUENCE = /[\xC2-\xDF][\x80-\xBF]|[\xE0-\xF4][\x80-\xBF]{2}/;
+const TRUNCATED_UTF8_SEQUENCE = /([\xC2-\xF4]|[\xE0-\xF4][\x80-\xBF])$/;
 const CONTROL_CHARACTERS = /[^\x20-\x7E\xA0-\uFFFF]/g;
+/** The characters of bytes 0x80 to 0x9F, which are control codes in Latin-1. */
+const WINDOWS_1252_CHARACTERS = '€ ‚ƒ„…†‡ˆ‰Š‹Œ Ž  ‘’“”•–—˜™š›œ žŸ';
 
-/** Taggers write UTF-8 into fields that are defined as Latin-1, which turns "é" into "Ã©". */
-function repairEncoding(text: string): string {
-  if (!UTF8_SEQUENCE_AS_LATIN1.test(text)) return text;
+function decodeAsUtf8(latin1Text: string): string | null {
+  if (!UTF8_SEQUENCE.test(latin1Text)) return null;
+
+  // ID3v1 cuts a tag at 30 bytes, even inside a character.
+  const escapedText = latin1Text
+    .replace(TRUNCATED_UTF8_SEQUENCE, '')
+    .replace(/[%\x80-\xFF]/g, (byte) => `%${byte.charCodeAt(0).toString(16)}`);
   try {
-    return decodeURIComponent(
-      text.replace(/[%\x80-\xFF]/g, (byte) => `%${byte.charCodeAt(0).toString(16)}`),
-    );
+    return decodeURIComponent(escapedText);
   } catch {
-    // Not valid UTF-8, so it really is Latin-1.
-    return text;
+    return null;
   }
+}
+
+/** Taggers write UTF-8 or Windows-1252 into fields that are defined, and read, as Latin-1. */
+function repairEncoding(text: string): string {
+  return (
+    decodeAsUtf8(text) ??
+    text.replace(/[\x80-\x9F]/g, (byte) =>
+      WINDOWS_1252_CHARACTERS.charAt(byte.charCodeAt(0) - 0x80),
+    )
+  );
 }
 
 function cleanText(rawText: string | null | undefined): string | undefined {
