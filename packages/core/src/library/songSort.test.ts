@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { SORT_DIRECTIONS, SORT_FIELDS, sortSongs } from './songSort.ts';
+import { insertSongs, SORT_DIRECTIONS, SORT_FIELDS, sortSongs } from './songSort.ts';
 
 const SONGS = [
   { id: 'd', title: 'Zoo', artist: 'abel', durationMs: 9000 },
@@ -56,6 +56,16 @@ it('does not depend on the input order', () => {
   fc.assert(
     fc.property(songsArbitrary, sortArbitrary, (songs, sort) => {
       expect(sortSongs(songs.toReversed(), sort)).toEqual(sortSongs(songs, sort));
+    }),
+  );
+});
+
+it('inserts songs where a full sort puts them', () => {
+  fc.assert(
+    fc.property(songsArbitrary, fc.nat(10), sortArbitrary, (songs, newCount, sort) => {
+      const sortedSongs = sortSongs(songs.slice(newCount), sort);
+      const newSongs = songs.slice(0, newCount);
+      expect(insertSongs(sortedSongs, newSongs, sort)).toEqual(sortSongs(songs, sort));
     }),
   );
 });

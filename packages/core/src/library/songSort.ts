@@ -41,20 +41,51 @@ function getSortEntry(song: Song): SortEntry {
   return entry;
 }
 
-function compareKeys<Key extends string | number>(a: Key, b: Key): number {
-  if (a === b) return 0;
-  return a < b ? -1 : 1;
+/** Ties are ordered by title, then id, ascending in both directions. */
+function createComparator({ field, dir }: SongSort) {
+  const sign = dir === 'asc' ? 1 : -1;
+  return (a: SortEntry, b: SortEntry): number => {
+    const keyA = a[field];
+    const keyB = b[field];
+    if (keyA !== keyB) return keyA < keyB ? -sign : sign;
+    if (a.title !== b.title) return a.title < b.title ? -1 : 1;
+    if (a.song.id !== b.song.id) return a.song.id < b.song.id ? -1 : 1;
+    return 0;
+  };
 }
 
-/** Ties are ordered by title, then id, ascending in both directions. */
-export function sortSongs(songs: Iterable<Song>, { field, dir }: SongSort): Song[] {
-  const sign = dir === 'asc' ? 1 : -1;
-  return Array.from(songs, getSortEntry)
-    .sort(
-      (a, b) =>
-        sign * compareKeys(a[field], b[field]) ||
-        compareKeys(a.title, b.title) ||
-        compareKeys(a.song.id, b.song.id),
-    )
+export function sortSongs(songs: readonly Song[], sort: SongSort): Song[] {
+  return songs
+    .map(getSortEntry)
+    .sort(createComparator(sort))
     .map(({ song }) => song);
+}
+
+function findInsertionIndex(sortedSongs: readonly Song[], song: Song, sort: SongSort): number {
+  const compareEntries = createComparator(sort);
+  const entry = getSortEntry(song);
+  let low = 0;
+  let high = sortedSongs.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (compareEntries(getSortEntry(sortedSongs[middle] as Song), entry) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Equals `sortSongs` of both lists, without sorting `sortedSongs` again. */
+export function insertSongs(
+  sortedSongs: readonly Song[],
+  newSongs: readonly Song[],
+  sort: SongSort,
+): Song[] {
+  const parts: (Song | Song[])[] = [];
+  let start = 0;
+  for (const song of sortSongs(newSongs, sort)) {
+    const index = findInsertionIndex(sortedSongs, song, sort);
+    parts.push(sortedSongs.slice(start, index), song);
+    start = index;
+  }
+  return new Array<Song>().concat(...parts, sortedSongs.slice(start));
 }

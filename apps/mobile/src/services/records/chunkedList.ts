@@ -3,6 +3,9 @@ import type { RecordCodec } from '@tactwell/core/records';
 import pLimit from 'p-limit';
 import type { Records, StoredRecord } from './records';
 
+/** An updated item is in both lists, in its old and its new form. */
+type ChangeListener<Item> = (change: { added: Item[]; removed: Item[] }) => void;
+
 /**
  * A list that is too large for one stored value, kept in the records `<key>/0`, `<key>/1` and so
  * on. An edit rewrites one chunk. Each method that writes resolves with whether it was saved.
@@ -11,6 +14,8 @@ export interface ChunkedList<Item> {
   /** Reads the list once. `isComplete` is false if any stored item could not be read. */
   load(): Promise<{ isComplete: boolean }>;
   getItems(): Item[];
+  /** Calls `listener` each time a chunk is loaded or saved. */
+  subscribe(listener: ChangeListener<Item>): void;
   /** Consumes `items` one chunk at a time. Chunks saved before a failure stay in the list. */
   append(items: Iterable<Item>): Promise<boolean>;
   update(id: string, changes: Partial<Item>): Promise<boolean>;
@@ -31,6 +36,10 @@ function countChunks(keys: string[], listKey: string): number {
   return Math.max(-1, ...indexes.map(Number)) + 1;
 }
 
+function getDifference<Item>(items: Item[], excludedItems: Item[]): Item[] {
+  return items.filter((item) => !excludedItems.includes(item));
+}
+
 export function openChunkedList<Item extends { id: string }>(
   records: Records,
   codec: RecordCodec<Item[]>,
@@ -38,6 +47,7 @@ export function openChunkedList<Item extends { id: string }>(
 ): ChunkedList<Item> {
   const enqueue = pLimit(1);
   const chunks: Chunk<Item>[] = [];
+  const listeners: ChangeListener<Item>[] = [];
   let loading: Promise<{ isComplete: boolean }> | undefined;
   // Set if intact items may be stored but not loaded. Appending could then duplicate them.
   let blockingError: 'readFailed' | 'newerVersion' | undefined;
@@ -47,6 +57,13 @@ export function openChunkedList<Item extends { id: string }>(
     const chunk = { record, items: [] };
     chunks.push(chunk);
     return chunk;
+  }
+
+  function setChunkItems(chunk: Chunk<Item>, items: Item[]) {
+    const added = getDifference(items, chunk.items);
+    const removed = getDifference(chunk.items, items);
+    chunk.items = items;
+    for (const listener of listeners) listener({ added, removed });
   }
 
   // Chunks are read in sequence, so the JavaScript thread is free between two of them.
@@ -63,7 +80,7 @@ export function openChunkedList<Item extends { id: string }>(
     while (chunks.length < chunkCount) {
       const chunk = openNextChunk();
       const { status, value } = await chunk.record.load();
-      chunk.items = value;
+      setChunkItems(chunk, value);
       if (status !== 'valid') isComplete = false;
       if (status === 'readFailed' || status === 'newerVersion') blockingError = status;
     }
@@ -76,7 +93,7 @@ export function openChunkedList<Item extends { id: string }>(
 
   async function saveChunk(chunk: Chunk<Item>, items: Item[]): Promise<boolean> {
     const isSaved = await chunk.record.save(items);
-    if (isSaved) chunk.items = items;
+    if (isSaved) setChunkItems(chunk, items);
     return isSaved;
   }
 
@@ -120,6 +137,7 @@ export function openChunkedList<Item extends { id: string }>(
   return {
     load,
     getItems: () => chunks.flatMap(({ items }) => items),
+    subscribe: (listener) => listeners.push(listener),
     append: (items) => enqueue(appendItems, items),
     update: (id, changes) => enqueue(editChunkOf, id, (items) => updateById(items, id, changes)),
     remove: (id) => enqueue(editChunkOf, id, (items) => removeById(items, id)),

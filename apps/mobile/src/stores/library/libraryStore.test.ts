@@ -35,7 +35,8 @@ it('moves a renamed song to its sorted position', async () => {
 it('leaves the file unchanged by a rename', async () => {
   const { app, song } = await launchWithImportedSong();
   await app.library.getState().renameSong(song.id, { title: 'New', artist: 'Kiln' });
-  expect(app.fileStorage.files.get(getSongs(app)[0].fileUri)).toEqual(readSample('etude.flac'));
+  const storedBytes = app.fileStorage.files.get(getSongs(app)[0].fileUri);
+  expect(storedBytes.equals(readSample('etude.flac'))).toBe(true);
 });
 
 it('finds audio and artwork after the app directory has moved', async () => {

@@ -1,4 +1,11 @@
-import { songSortRecord, sortSongs, type Song, type SongSort } from '@tactwell/core/library';
+import { removeById } from '@tactwell/core/collections';
+import {
+  insertSongs,
+  songSortRecord,
+  sortSongs,
+  type Song,
+  type SongSort,
+} from '@tactwell/core/library';
 import type { SongTags } from '@tactwell/core/tags';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SongDirectories } from '@/services/library/songDirectories';
@@ -41,13 +48,17 @@ export function createLibraryStore(
   let hydration: Promise<void> | undefined;
 
   return createStore((set, get) => {
+    // Sorting chunk by chunk keeps a launch or an edit from blocking the thread with a full sort.
+    let sortedSongs: Song[] = [];
+    songList.subscribe(({ added, removed }) => {
+      for (const { id } of removed) sortedSongs = removeById(sortedSongs, id);
+      sortedSongs = insertSongs(sortedSongs, added, get().sort);
+    });
+
     function publishSongs() {
-      const songs = songList.getItems();
-      set({
-        isLoaded: true,
-        songsById: new Map(songs.map((song) => [song.id, song])),
-        sortedSongs: sortSongs(songs, get().sort),
-      });
+      const songsById = new Map<string, Song>();
+      for (const song of sortedSongs) songsById.set(song.id, song);
+      set({ isLoaded: true, songsById, sortedSongs });
     }
 
     async function loadSongs() {
@@ -66,7 +77,9 @@ export function createLibraryStore(
 
       changeSort(changes) {
         const sort = { ...get().sort, ...changes };
-        set({ sort, sortedSongs: sortSongs(get().sortedSongs, sort) });
+        set({ sort });
+        sortedSongs = sortSongs(sortedSongs, sort);
+        publishSongs();
         void sortRecord.save(sort);
       },
 
