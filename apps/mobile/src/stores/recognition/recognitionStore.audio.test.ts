@@ -1,10 +1,42 @@
 import { expect, it } from 'vitest';
+import { createSong } from '@test/player/launchPlayer.ts';
 import {
   advanceSeconds,
   launchRecognition,
   respondWithMatch,
   respondWithNoMatch,
 } from '@test/recognition/launchRecognition.ts';
+
+async function launchWithSongPlaying() {
+  const app = await launchRecognition({ mode: 'keepListening', responses: [respondWithNoMatch] });
+  await app.library.getState().addSongs([createSong('A')]);
+  app.player.getState().playSong('A');
+  await advanceSeconds(1);
+  return { ...app, isSongAudible: () => app.songPlayer.element.getAudibleUri() !== null };
+}
+
+it('keeps a song paused between cycles and resumes it for no use at the end', async () => {
+  const app = await launchWithSongPlaying();
+  await app.listenForSeconds(12);
+  expect(app.isSongAudible()).toBe(false);
+
+  app.getState().stopListening();
+  await advanceSeconds(1);
+  expect(app.isSongAudible()).toBe(true);
+  expect(app.usage.getState().usage.counts.music).toBe(1);
+});
+
+it('resumes a song only after the call that ended listening', async () => {
+  const app = await launchWithSongPlaying();
+  await app.listenForSeconds(3);
+  app.audioPlatform.raiseEvent({ type: 'interruptionBegan' });
+  await advanceSeconds(5);
+  expect(app.isSongAudible()).toBe(false);
+
+  app.audioPlatform.raiseEvent({ type: 'interruptionEnded', shouldResume: true });
+  await advanceSeconds(1);
+  expect(app.isSongAudible()).toBe(true);
+});
 
 it('stops the metronome before recording and does not restart it', async () => {
   const app = await launchRecognition();
