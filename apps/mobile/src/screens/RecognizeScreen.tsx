@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { ListenButton } from '@/components/recognition/ListenButton';
@@ -15,6 +15,7 @@ export function RecognizeScreen() {
   const scrollView = useRef<ScrollView>(null);
   const [bodySize, handleBodyLayout] = useLayoutSize();
   const result = useAppStore('recognition', (state) => state.result);
+  const scrollToResult = useCallback(() => scrollView.current?.scrollToEnd(), []);
   useStopListeningWhenHidden();
 
   return (
@@ -31,9 +32,7 @@ export function RecognizeScreen() {
               <ListenButton isCompact={bodySize.height < sizes.minRegularBodyHeight} />
               <ListeningStatus />
             </View>
-            {result && (
-              <ResultCard result={result} onLayout={() => scrollView.current?.scrollToEnd()} />
-            )}
+            {result && <ResultCard result={result} onChange={scrollToResult} />}
           </ScrollView>
         )}
       </View>

@@ -9,19 +9,23 @@ import { MatchDetails } from './MatchDetails';
 
 interface ResultCardProps {
   result: ListeningResult;
-  onLayout: () => void;
+  /** Called when the card appears, moves or shows something else. */
+  onChange: () => void;
 }
 
-export function ResultCard({ result, onLayout }: ResultCardProps) {
+export function ResultCard({ result, onChange }: ResultCardProps) {
   const announcement =
     result.type === 'match'
       ? `${result.track.title} by ${result.track.artist}`
       : FAILURE_TEXTS[result.type].title;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+    onChange();
+  }, [announcement, onChange]);
 
   return (
-    <Card testID="recognition-result" onLayout={onLayout} style={styles.card}>
+    <Card testID="recognition-result" onLayout={onChange} style={styles.card}>
       {result.type === 'match' ? (
         <MatchDetails track={result.track} />
       ) : (
