@@ -5,6 +5,7 @@ import {
   type PlaybackMode,
   type PlaybackQueue,
 } from '@tactwell/core/playback';
+import pLimit from 'p-limit';
 import type { Records } from '../records/records';
 import { openSongIdList } from './songIdList';
 
@@ -22,6 +23,7 @@ export function createPlaybackStorage(records: Records) {
   const cursorRecord = records.open(playbackCursorRecord);
   const queueList = openSongIdList(records, 'queue');
   const shuffleOrderList = openSongIdList(records, 'shuffleOrder');
+  const enqueue = pLimit(1);
   let savedPositionMs = 0;
   let wasCursorSaved = true;
 
@@ -50,9 +52,13 @@ export function createPlaybackStorage(records: Records) {
 
     savePlayback(playback: Playback): void {
       const { songIds, playOrder, mode } = playback.queue;
-      queueList.save(songIds);
-      shuffleOrderList.save(mode === 'shuffle' ? playOrder : []);
-      void saveCursor(playback);
+      const cursorSave = saveCursor(playback);
+      void enqueue(async () => {
+        // Waiting for storage keeps the encoding of a long queue out of the tap's own task.
+        await cursorSave;
+        await queueList.save(songIds);
+        await shuffleOrderList.save(mode === 'shuffle' ? playOrder : []);
+      });
     },
 
     /** Throttles `saveCursor`. After a failure it stops, so that the error is not repeated. */

@@ -24,12 +24,12 @@ export function openSongIdList(records: Records, listName: SongIdListName) {
     return chunk.length < SONG_IDS_PER_CHUNK ? chunk : chunk.concat(await load(chunkIndex + 1));
   }
 
-  /** Writes only the chunks that changed. */
-  function save(songIds: string[]): void {
+  /** Writes the chunks that changed, in sequence. Wait for one call before making the next. */
+  async function save(songIds: string[]): Promise<void> {
     for (let start = 0; start <= songIds.length; start += SONG_IDS_PER_CHUNK) {
       const chunk = songIds.slice(start, start + SONG_IDS_PER_CHUNK);
       const chunkRecord = getChunkRecord(start / SONG_IDS_PER_CHUNK);
-      void chunkRecord.update((stored) => (areListsEqual(stored, chunk) ? stored : chunk));
+      await chunkRecord.update((stored) => (areListsEqual(stored, chunk) ? stored : chunk));
     }
   }
 
