@@ -26,6 +26,7 @@ interface Dependencies extends StoreDependencies {
 export function createPlaybackController(dependencies: Dependencies) {
   const { services, audioSession, toast, library, storage, get, set } = dependencies;
   let attempt = NEW_ATTEMPT;
+  let lastPlayedSong: Song | undefined;
 
   const audioClient = audioSession.registerClient('player', {
     onInterrupt: pauseEngine,
@@ -102,7 +103,9 @@ export function createPlaybackController(dependencies: Dependencies) {
 
   function handleProgress(song: Song, positionMs: number) {
     endAttempt('played');
-    if (!song.isAvailable) void library.getState().setSongAvailable(song.id, true);
+    // Once for each song, so that a failing save is not repeated on every progress event.
+    if (song !== lastPlayedSong) void library.getState().setSongAvailable(song.id, true);
+    lastPlayedSong = song;
     set({ positionMs });
     storage.saveProgress(get());
   }

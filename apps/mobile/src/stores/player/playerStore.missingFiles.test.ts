@@ -34,6 +34,17 @@ it('removes the mark once the song plays', async () => {
   expect([app.getAudibleId(), listUnavailableIds(app)]).toEqual(['C', []]);
 });
 
+it('reports a failure to remove the mark once', async () => {
+  const app = await launchPlaying('C', { missingIds: 'C' });
+  const handleToast = vi.fn();
+  app.toast.subscribe(handleToast);
+  app.setMissingFiles('');
+  app.storage.failsWrites = true;
+  await app.playerActions.resumePlayback();
+  await app.elementActions.advanceTo(500);
+  expect(handleToast).toHaveBeenCalledOnce();
+});
+
 it.each(['sequential', 'repeatOne', 'shuffle'])(
   'tries each missing file once in %s, then stops with no use spent',
   async (mode) => {
