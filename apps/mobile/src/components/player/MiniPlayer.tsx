@@ -10,7 +10,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { sizes, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 import { NowPlayingSheet } from './NowPlayingSheet';
-import { NextButton, PlayPauseButton } from './PlaybackButtons';
+import { PlayPauseButton, SkipButton } from './PlaybackButtons';
 import { ProgressLine } from './ProgressLine';
 import { useCurrentSong } from './useCurrentSong';
 
@@ -47,7 +47,7 @@ function MiniPlayerCard({ song }: { song: Song }) {
           </CappedFontScale>
         </Touchable>
         <PlayPauseButton iconSize={sizes.icon} color="background" backgroundColor="textPrimary" />
-        <NextButton iconSize={sizes.icon} />
+        <SkipButton to="next" iconSize={sizes.icon} />
         <ProgressLine durationMs={durationMs} />
       </Card>
     </View>

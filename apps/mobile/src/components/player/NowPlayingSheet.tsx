@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
 import { ModeButton } from './ModeButton';
 import { NowPlayingArtwork } from './NowPlayingArtwork';
-import { NextButton, PlayPauseButton, PreviousButton } from './PlaybackButtons';
+import { PlayPauseButton, SkipButton } from './PlaybackButtons';
 import { SeekBar } from './SeekBar';
 import { useCurrentSong } from './useCurrentSong';
 
@@ -32,14 +32,14 @@ export function NowPlayingSheet() {
           </View>
           <SeekBar key={song.id} durationMs={song.durationMs} />
           <View style={styles.buttons}>
-            <PreviousButton size={SKIP_BUTTON_SIZE} iconSize={ICON_SIZE} />
+            <SkipButton to="previous" size={SKIP_BUTTON_SIZE} iconSize={ICON_SIZE} />
             <PlayPauseButton
               size={PLAY_BUTTON_SIZE}
               iconSize={ICON_SIZE}
               color="onAccentFill"
               backgroundColor="accentFill"
             />
-            <NextButton size={SKIP_BUTTON_SIZE} iconSize={ICON_SIZE} />
+            <SkipButton to="next" size={SKIP_BUTTON_SIZE} iconSize={ICON_SIZE} />
           </View>
           <ModeButton />
         </View>

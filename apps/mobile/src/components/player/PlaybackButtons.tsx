@@ -26,28 +26,13 @@ export function PlayPauseButton(props: AppearanceProps) {
   );
 }
 
-export function PreviousButton(props: AppearanceProps) {
-  const skipToPrevious = useAppStore('player', (state) => state.skipToPrevious);
-  return (
-    <IconButton
-      icon={SkipBack}
-      iconFilled
-      aria-label="Previous song"
-      onPress={skipToPrevious}
-      {...props}
-    />
-  );
-}
+const SKIP_BUTTONS = {
+  previous: { icon: SkipBack, label: 'Previous song', action: 'skipToPrevious' },
+  next: { icon: SkipForward, label: 'Next song', action: 'skipToNext' },
+} as const;
 
-export function NextButton(props: AppearanceProps) {
-  const skipToNext = useAppStore('player', (state) => state.skipToNext);
-  return (
-    <IconButton
-      icon={SkipForward}
-      iconFilled
-      aria-label="Next song"
-      onPress={skipToNext}
-      {...props}
-    />
-  );
+export function SkipButton({ to, ...props }: AppearanceProps & { to: keyof typeof SKIP_BUTTONS }) {
+  const { icon, label, action } = SKIP_BUTTONS[to];
+  const skipSong = useAppStore('player', (state) => state[action]);
+  return <IconButton icon={icon} iconFilled aria-label={label} onPress={skipSong} {...props} />;
 }

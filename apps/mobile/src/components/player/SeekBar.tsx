@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import { useAppStore } from '@/hooks/useAppStore';
+import { spacing } from '@/theme/tokens';
 
 const ACCESSIBILITY_STEP_SECONDS = 10;
 
@@ -49,5 +50,9 @@ export function SeekBar({ durationMs }: { durationMs: number }) {
 }
 
 const styles = StyleSheet.create({
-  times: { flexDirection: 'row', justifyContent: 'space-between' },
+  times: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.block,
+  },
 });
