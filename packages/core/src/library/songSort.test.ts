@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { insertSongs, SORT_DIRECTIONS, SORT_FIELDS, sortSongs } from './songSort.ts';
+import { addToIndex } from './songIndex.ts';
+import { SORT_DIRECTIONS, SORT_FIELDS, sortSongs } from './songSort.ts';
 
 const SONGS = [
   { id: 'd', title: 'Zoo', artist: 'abel', durationMs: 9000 },
@@ -21,7 +22,7 @@ const songsArbitrary = fc.uniqueArray(
 
 function sortTitles(titles) {
   const songs = titles.map((title) => ({ ...SONGS[0], id: title, title }));
-  return sortSongs(songs, { field: 'title', dir: 'asc' }).map(({ title }) => title);
+  return sortSongs(addToIndex([], songs), { field: 'title', dir: 'asc' }).map(({ title }) => title);
 }
 
 it.each([
@@ -32,7 +33,8 @@ it.each([
   ['duration', 'asc', 'badc'],
   ['duration', 'desc', 'cadb'],
 ])('sorts by %s, %s, with ties by title and then id', (field, dir, expectedIds) => {
-  expect(sortSongs(SONGS, { field, dir }).map(({ id }) => id)).toEqual([...expectedIds]);
+  const sortedSongs = sortSongs(addToIndex([], SONGS), { field, dir });
+  expect(sortedSongs.map(({ id }) => id)).toEqual([...expectedIds]);
 });
 
 it.each([
@@ -52,20 +54,11 @@ it('orders any numbers by value', () => {
   );
 });
 
-it('does not depend on the input order', () => {
+it('does not depend on the order or the batches in which songs were added', () => {
   fc.assert(
-    fc.property(songsArbitrary, sortArbitrary, (songs, sort) => {
-      expect(sortSongs(songs.toReversed(), sort)).toEqual(sortSongs(songs, sort));
-    }),
-  );
-});
-
-it('inserts songs where a full sort puts them', () => {
-  fc.assert(
-    fc.property(songsArbitrary, fc.nat(10), sortArbitrary, (songs, newCount, sort) => {
-      const sortedSongs = sortSongs(songs.slice(newCount), sort);
-      const newSongs = songs.slice(0, newCount);
-      expect(insertSongs(sortedSongs, newSongs, sort)).toEqual(sortSongs(songs, sort));
+    fc.property(songsArbitrary, fc.nat(10), sortArbitrary, (songs, splitAt, sort) => {
+      const index = addToIndex(addToIndex([], songs.slice(splitAt)), songs.slice(0, splitAt));
+      expect(sortSongs(index, sort)).toEqual(sortSongs(addToIndex([], songs), sort));
     }),
   );
 });

@@ -28,6 +28,9 @@ interface Chunk<Item> {
   items: Item[];
 }
 
+/** Reading ahead hides storage latency, but a touch waits for every chunk that has arrived. */
+const MAX_CONCURRENT_READS = 4;
+
 function countChunks(keys: string[], listKey: string): number {
   const prefix = `${listKey}/`;
   const indexes = keys
@@ -66,7 +69,12 @@ export function openChunkedList<Item extends { id: string }>(
     for (const listener of listeners) listener({ added, removed });
   }
 
-  // Chunks are read in sequence, so the JavaScript thread is free between two of them.
+  async function readChunk(chunk: Chunk<Item>) {
+    const { status, value } = await chunk.record.load();
+    setChunkItems(chunk, value);
+    return status;
+  }
+
   async function readChunks() {
     const keys = await records.listKeys();
     if (!keys) {
@@ -75,16 +83,11 @@ export function openChunkedList<Item extends { id: string }>(
       return { isComplete: false };
     }
 
-    const chunkCount = countChunks(keys, codec.key);
-    let isComplete = true;
-    while (chunks.length < chunkCount) {
-      const chunk = openNextChunk();
-      const { status, value } = await chunk.record.load();
-      setChunkItems(chunk, value);
-      if (status !== 'valid') isComplete = false;
-      if (status === 'readFailed' || status === 'newerVersion') blockingError = status;
-    }
-    return { isComplete };
+    const limitReads = pLimit(MAX_CONCURRENT_READS);
+    const storedChunks = Array.from({ length: countChunks(keys, codec.key) }, openNextChunk);
+    const statuses = await Promise.all(storedChunks.map((chunk) => limitReads(readChunk, chunk)));
+    blockingError = statuses.find((status) => status === 'readFailed' || status === 'newerVersion');
+    return { isComplete: statuses.every((status) => status === 'valid') };
   }
 
   function load() {

@@ -1,9 +1,10 @@
 import { removeById } from '@tactwell/core/collections';
 import {
-  insertSongs,
+  addToIndex,
   songSortRecord,
   sortSongs,
   type Song,
+  type SongIndex,
   type SongSort,
 } from '@tactwell/core/library';
 import type { SongTags } from '@tactwell/core/tags';
@@ -47,18 +48,20 @@ export function createLibraryStore(
   const sortRecord = records.open(songSortRecord);
   let hydration: Promise<void> | undefined;
 
-  return createStore((set, get) => {
-    // Sorting chunk by chunk keeps a launch or an edit from blocking the thread with a full sort.
-    let sortedSongs: Song[] = [];
-    songList.subscribe(({ added, removed }) => {
-      for (const { id } of removed) sortedSongs = removeById(sortedSongs, id);
-      sortedSongs = insertSongs(sortedSongs, added, get().sort);
-    });
+  // Indexing chunk by chunk keeps a launch or an edit from blocking the thread with a full sort.
+  let index: SongIndex = [];
+  let publishedIndex = index;
+  songList.subscribe(({ added, removed }) => {
+    for (const { id } of removed) index = removeById(index, id);
+    index = addToIndex(index, added);
+  });
 
+  return createStore((set, get) => {
     function publishSongs() {
+      publishedIndex = index;
       const songsById = new Map<string, Song>();
-      for (const song of sortedSongs) songsById.set(song.id, song);
-      set({ isLoaded: true, songsById, sortedSongs });
+      for (const { song } of index) songsById.set(song.id, song);
+      set({ isLoaded: true, songsById, sortedSongs: sortSongs(index, get().sort) });
     }
 
     async function loadSongs() {
@@ -77,9 +80,7 @@ export function createLibraryStore(
 
       changeSort(changes) {
         const sort = { ...get().sort, ...changes };
-        set({ sort });
-        sortedSongs = sortSongs(sortedSongs, sort);
-        publishSongs();
+        set({ sort, sortedSongs: sortSongs(publishedIndex, sort) });
         void sortRecord.save(sort);
       },
 
