@@ -3,6 +3,7 @@ import type { MediaLibrary } from '@/services/library/LibraryServices';
 import { encodeWav } from '../audio/encodeWav';
 import { generateTune } from '../tunes/generateTune';
 import { writeBlob } from './browserFileStorage';
+import { getCoverUri } from './coverArt';
 import { DEVICE_SONGS } from './deviceSongs';
 
 const SAMPLE_RATE = 16_000;
@@ -21,16 +22,6 @@ async function writeTuneFiles(): Promise<void> {
   }
 }
 
-function drawCover(assetId: string): string {
-  const hue = (Number(assetId) * 137 + 200) % 360;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 12 12">
-    <path d="M0 0h12v12H0z" fill="hsl(${hue} 40% 74%)"/>
-    <circle cx="${3 + (hue % 7)}" cy="4.5" r="2" fill="hsl(${hue + 150} 75% 62%)"/>
-    <path d="M0 8q3-3 6 0t6 0v4H0z" fill="hsl(${hue} 45% 30%)"/>
-  </svg>`;
-  return `data:image/svg+xml;base64,${btoa(svg)}`;
-}
-
 let tuneFiles: Promise<void> | undefined;
 
 export const simulatedMediaLibrary: MediaLibrary = {
@@ -38,5 +29,5 @@ export const simulatedMediaLibrary: MediaLibrary = {
     await (tuneFiles ??= writeTuneFiles());
     return { assets: deviceState.getState().assets, restrictedCount: 0 };
   },
-  getArtworkUri: (assetId) => Promise.resolve(drawCover(assetId)),
+  getArtworkUri: getCoverUri,
 };
