@@ -25,7 +25,7 @@ CREATE TABLE landmark_index (
 CREATE TABLE peak_segments (
   track_id integer NOT NULL REFERENCES tracks ON DELETE CASCADE,
   segment_index integer NOT NULL,
-  -- Four big-endian bytes per peak: 22 bits of frame and 10 bits of frequency bin.
+  -- Five bytes per peak: the frame (22 bits), the frequency bin (10) and the strength (8).
   peaks bytea NOT NULL,
   PRIMARY KEY (track_id, segment_index)
 );

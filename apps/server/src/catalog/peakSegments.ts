@@ -1,3 +1,4 @@
+import { clamp } from '@tactwell/core/math';
 import type { ClientBase } from 'pg';
 import type { Database } from '../database/database.ts';
 import type { Candidate } from '../fingerprint/candidates.ts';
@@ -6,7 +7,8 @@ import { groupBy } from '../groupBy.ts';
 
 /** About four seconds. */
 const SEGMENT_FRAMES = 128;
-const PEAK_BYTES = 4;
+const PEAK_BYTES = 5;
+const STRENGTH_OFFSET = 4;
 const BIN_RANGE = 1024;
 
 function getSegmentIndex(frame: number): number {
@@ -15,9 +17,10 @@ function getSegmentIndex(frame: number): number {
 
 function encodePeaks(peaks: Peak[]): Buffer {
   const bytes = Buffer.alloc(peaks.length * PEAK_BYTES);
-  peaks.forEach(({ frame, bin }, index) =>
-    bytes.writeUInt32BE(frame * BIN_RANGE + bin, index * PEAK_BYTES),
-  );
+  peaks.forEach(({ frame, bin, strength }, index) => {
+    bytes.writeUInt32BE(frame * BIN_RANGE + bin, index * PEAK_BYTES);
+    bytes.writeInt8(clamp(Math.round(strength), -128, 127), index * PEAK_BYTES + STRENGTH_OFFSET);
+  });
   return bytes;
 }
 
@@ -25,7 +28,11 @@ function decodePeaks(bytes: Buffer): Peak[] {
   const peaks = [];
   for (let offset = 0; offset < bytes.length; offset += PEAK_BYTES) {
     const value = bytes.readUInt32BE(offset);
-    peaks.push({ frame: Math.floor(value / BIN_RANGE), bin: value % BIN_RANGE });
+    peaks.push({
+      frame: Math.floor(value / BIN_RANGE),
+      bin: value % BIN_RANGE,
+      strength: bytes.readInt8(offset + STRENGTH_OFFSET),
+    });
   }
   return peaks;
 }

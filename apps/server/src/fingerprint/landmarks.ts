@@ -8,6 +8,7 @@ export interface Landmark {
   frame: number;
 }
 
+const HASH_RANGE = 2 ** 24;
 const MAX_FRAME_GAP = 31;
 const MIN_BIN_GAP = 2;
 const MAX_BIN_GAP = 255;
@@ -33,4 +34,9 @@ export function createLandmarks(peaks: Peak[], fanOut: number): Landmark[] {
 
 export function getDistinctHashes(landmarks: Landmark[]): number[] {
   return [...new Set(landmarks.map(({ hash }) => hash))];
+}
+
+export function getDistinctLandmarks(landmarks: Landmark[]): Landmark[] {
+  const getKey = ({ hash, frame }: Landmark) => frame * HASH_RANGE + hash;
+  return [...new Map(landmarks.map((landmark) => [getKey(landmark), landmark])).values()];
 }

@@ -1,9 +1,10 @@
-import type { Matrix } from './matrix.ts';
+import { getRow, type Matrix } from './matrix.ts';
 import { HALF_SECOND_FRAMES, type Spectrogram } from './spectrogram.ts';
 
 export interface Peak {
   frame: number;
   bin: number;
+  strength: number;
 }
 
 export interface PeakDensity {
@@ -13,13 +14,9 @@ export interface PeakDensity {
   peaksPerSecond: number;
 }
 
-interface LocalMaximum extends Peak {
-  strength: number;
-}
-
 const MIN_CONTRAST_DB = 5;
 
-function isLocalMaximum(strengths: Matrix, point: LocalMaximum, density: PeakDensity): boolean {
+function isLocalMaximum(strengths: Matrix, point: Peak, density: PeakDensity): boolean {
   const { radiusFrames, radiusBins } = density;
   for (let frame = point.frame - radiusFrames; frame <= point.frame + radiusFrames; frame++) {
     const row = strengths[frame];
@@ -32,13 +29,13 @@ function isLocalMaximum(strengths: Matrix, point: LocalMaximum, density: PeakDen
   return true;
 }
 
-function findLocalMaxima(spectrogram: Spectrogram, density: PeakDensity): LocalMaximum[] {
-  const maxima: LocalMaximum[] = [];
-  spectrogram.strength.forEach((row, frame) => {
-    const contrastRow = spectrogram.contrast[frame];
-    const previousRow = spectrogram.strength[frame - 1];
-    const nextRow = spectrogram.strength[frame + 1];
-    if (!contrastRow || !previousRow || !nextRow) return;
+function findLocalMaxima(spectrogram: Spectrogram, density: PeakDensity): Peak[] {
+  const maxima: Peak[] = [];
+  for (let frame = 1; frame < spectrogram.strength.length - 1; frame++) {
+    const row = getRow(spectrogram.strength, frame);
+    const previousRow = getRow(spectrogram.strength, frame - 1);
+    const nextRow = getRow(spectrogram.strength, frame + 1);
+    const contrastRow = getRow(spectrogram.contrast, frame);
 
     for (let bin = 0; bin < row.length; bin++) {
       const strength = row[bin] ?? 0;
@@ -52,7 +49,7 @@ function findLocalMaxima(spectrogram: Spectrogram, density: PeakDensity): LocalM
       const point = { frame, bin, strength };
       if (isLocalMaximum(spectrogram.strength, point, density)) maxima.push(point);
     }
-  });
+  }
   return maxima;
 }
 

@@ -28,7 +28,7 @@ function analyzeBlock(samples: Float32Array, startFrame: number) {
   );
   const findBlockPeaks = (density: PeakDensity) =>
     findPeaks(spectrogram, density)
-      .map(({ frame, bin }) => ({ frame: overlapStartFrame + frame, bin }))
+      .map((peak) => ({ ...peak, frame: overlapStartFrame + peak.frame }))
       .filter(({ frame }) => frame >= startFrame && frame < endFrame);
 
   return {

@@ -1,80 +1,67 @@
-import {
-  averageOverFrequency,
-  averageOverTime,
-  mapRows,
-  subtractMatrix,
-  type Matrix,
-} from './matrix.ts';
+import { getBand } from './bands.ts';
+import { getRow, type Matrix } from './matrix.ts';
 import type { Peak } from './peaks.ts';
-import {
-  BACKGROUND_RADIUS_BINS,
-  BIN_COUNT,
-  HALF_SECOND_FRAMES,
-  ONSET_DELAY_FRAMES,
-  type Spectrogram,
-} from './spectrogram.ts';
+import { BIN_COUNT } from './spectrogram.ts';
 
-const ONSET_WEIGHT = 0.5;
-/** In standard deviations. The cap keeps a few loud coincidences from making a match. */
-const MAX_EVIDENCE = 3;
-const BAND_BINS = 8;
-const BAND_COUNT = Math.ceil(BIN_COUNT / BAND_BINS);
-
-/** Scales each bin to unit variance, and caps the result at `MAX_EVIDENCE`. */
-function normalizeBins(matrix: Matrix): Matrix {
-  const squareSums = new Float32Array(BIN_COUNT);
-  for (const row of matrix) {
-    for (let bin = 0; bin < row.length; bin++) {
-      const value = row[bin] ?? 0;
-      squareSums[bin] = (squareSums[bin] ?? 0) + value * value;
-    }
-  }
-  // The added 1 dB² keeps a constant bin from being amplified.
-  const scales = squareSums.map((squareSum) => 1 / Math.sqrt(squareSum / matrix.length + 1));
-
-  return mapRows(matrix, (output, row) => {
-    for (let bin = 0; bin < row.length; bin++) {
-      output[bin] = Math.min((row[bin] ?? 0) * (scales[bin] ?? 0), MAX_EVIDENCE);
-    }
-  });
+export interface Verification {
+  /** Scaled like a z-score: unrelated audio scores about 0 ± 1. */
+  score: number;
+  isMatch: boolean;
 }
 
-/**
- * Returns how much each point of a recording looks like the start of a note. Local means are
- * removed along both axes, so that sharing a key or a rhythm with a track is no evidence for it.
- */
-export function computeEvidenceMap({ contrast }: Spectrogram): Matrix {
-  const onsets = subtractMatrix(contrast, contrast, ONSET_WEIGHT, ONSET_DELAY_FRAMES);
-  const changes = subtractMatrix(onsets, averageOverTime(onsets, HALF_SECOND_FRAMES));
-  const broadbandChanges = averageOverFrequency(changes, BACKGROUND_RADIUS_BINS);
-  return normalizeBins(subtractMatrix(changes, broadbandChanges));
+/** A score that is a match by itself. */
+export const CONCLUSIVE_SCORE = 12;
+
+// Two melodies with one tempo and scale share enough notes to pass MIN_SCORE by chance, so a
+// score below CONCLUSIVE_SCORE also needs evidence at most of the track's strongest peaks.
+const MIN_SCORE = 5.5;
+const STRONGEST_PEAK_COUNT = 50;
+const MIN_PEAK_EVIDENCE = 0.6;
+
+/** Returns the recording's evidence at each of the track's peaks that it covers. */
+function readEvidence(evidenceMap: Matrix, trackPeaks: Peak[], offsetFrames: number) {
+  return trackPeaks
+    .filter(({ frame }) => frame >= offsetFrames && frame < offsetFrames + evidenceMap.length)
+    .map(({ frame, bin, strength }) => ({
+      band: getBand(bin),
+      strength,
+      evidence: getRow(evidenceMap, frame - offsetFrames)[bin] ?? 0,
+    }));
 }
+
+type PeakEvidence = ReturnType<typeof readEvidence>;
 
 /** Bands count equally, so that one repeated note cannot dominate. */
-function scoreAlignment(evidenceMap: Matrix, trackPeaks: Peak[], offsetFrames: number): number {
-  const bands = Array.from({ length: BAND_COUNT }, () => ({ evidenceSum: 0, peakCount: 0 }));
-  for (const { frame, bin } of trackPeaks) {
-    if (frame < offsetFrames) continue;
-    const evidence = evidenceMap[frame - offsetFrames]?.[bin];
-    const band = bands[Math.floor(bin / BAND_BINS)];
-    if (evidence === undefined || !band) continue;
-    band.evidenceSum += evidence;
-    band.peakCount++;
-  }
+function computeScore(peaks: PeakEvidence): number {
+  const peakCountsByBand = new Uint16Array(getBand(BIN_COUNT) + 1);
+  for (const { band } of peaks) peakCountsByBand[band] = (peakCountsByBand[band] ?? 0) + 1;
+  const bandCount = peakCountsByBand.filter(Boolean).length;
 
-  const bandScores = bands
-    .filter(({ peakCount }) => peakCount > 0)
-    .map(({ evidenceSum, peakCount }) => evidenceSum / Math.sqrt(peakCount));
-  return bandScores.reduce((sum, score) => sum + score / Math.sqrt(bandScores.length), 0);
+  return peaks.reduce(
+    (score, { band, evidence }) =>
+      score + evidence / Math.sqrt(bandCount * (peakCountsByBand[band] ?? 1)),
+    0,
+  );
 }
 
-/**
- * Sums a recording's evidence at the peaks of a track that it is thought to join at
- * `offsetFrames`. The result is scaled like a z-score: unrelated audio scores about 0 ± 1.
- */
-export function scoreCandidate(evidenceMaps: Matrix[], trackPeaks: Peak[], offsetFrames: number) {
-  const scores = evidenceMaps.flatMap((evidenceMap) =>
-    [-1, 0, 1].map((shift) => scoreAlignment(evidenceMap, trackPeaks, offsetFrames + shift)),
-  );
-  return Math.max(...scores);
+function hasMostStrongPeaks(peaks: PeakEvidence): boolean {
+  const strongestPeaks = peaks
+    .toSorted((first, second) => second.strength - first.strength)
+    .slice(0, STRONGEST_PEAK_COUNT);
+  const presentPeaks = strongestPeaks.filter(({ evidence }) => evidence >= MIN_PEAK_EVIDENCE);
+  return presentPeaks.length > strongestPeaks.length / 2;
+}
+
+/** Tests whether a recording is the track of `trackPeaks`, within a frame of `offsetFrames`. */
+export function verifyCandidate(
+  evidenceMap: Matrix,
+  trackPeaks: Peak[],
+  offsetFrames: number,
+): Verification {
+  const { peaks, score } = [-1, 0, 1]
+    .map((shift) => readEvidence(evidenceMap, trackPeaks, offsetFrames + shift))
+    .map((shiftedPeaks) => ({ peaks: shiftedPeaks, score: computeScore(shiftedPeaks) }))
+    .reduce((best, alignment) => (alignment.score > best.score ? alignment : best));
+  const isMatch = score >= CONCLUSIVE_SCORE || (score >= MIN_SCORE && hasMostStrongPeaks(peaks));
+  return { score, isMatch };
 }
