@@ -35,6 +35,11 @@ async function runStatement(databaseUrl: string, statement: string): Promise<voi
   await database.query(statement).finally(() => database.end());
 }
 
+/** Runs a statement about another database from the server's maintenance database. */
+export function runAdminStatement(statement: string): Promise<void> {
+  return runStatement(getDatabaseUrl('postgres'), statement);
+}
+
 function throwWithSetupAdvice(cause: unknown): never {
   throw new Error(`Cannot use PostgreSQL: ${getErrorMessage(cause)}. ${SETUP_ADVICE}`, { cause });
 }
@@ -42,7 +47,7 @@ function throwWithSetupAdvice(cause: unknown): never {
 function createDatabase(name: string): Promise<void> {
   // The server's default encoding is SQL_ASCII where it was installed without a locale.
   const statement = `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING UTF8 TEMPLATE template0`;
-  return runStatement(getDatabaseUrl('postgres'), statement).catch(throwWithSetupAdvice);
+  return runAdminStatement(statement).catch(throwWithSetupAdvice);
 }
 
 /** Returns the URL of the development database, which it creates if necessary. */
@@ -65,6 +70,6 @@ export async function createTemporaryDatabase() {
   await createDatabase(name);
   return {
     url: getDatabaseUrl(name),
-    drop: () => runStatement(getDatabaseUrl('postgres'), `DROP DATABASE ${name} WITH (FORCE)`),
+    drop: () => runAdminStatement(`DROP DATABASE ${name} WITH (FORCE)`),
   };
 }

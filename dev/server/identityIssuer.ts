@@ -7,8 +7,6 @@ export const DEVELOPMENT_CLIENT_ID = 'app.tactwell.development';
 
 const TOKEN_LIFETIME_SECONDS = 600;
 
-export type IdentityIssuer = Awaited<ReturnType<typeof createIdentityIssuer>>;
-
 /** Stands in for Apple and Google, with a signing key that exists only in this process. */
 export async function createIdentityIssuer() {
   const { publicKey, privateKey } = await generateKeyPair('RS256');

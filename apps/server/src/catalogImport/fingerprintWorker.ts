@@ -3,7 +3,7 @@ import { decodeAudio } from '../audio/decodeAudio.ts';
 import { SAMPLE_RATE } from '../fingerprint/spectrogram.ts';
 import { fingerprintTrack, type TrackFingerprint } from '../fingerprint/trackFingerprint.ts';
 
-const MAX_TRACK_SECONDS = 3600;
+export const MAX_TRACK_SECONDS = 3600;
 
 export default async function fingerprintFile(path: string): Promise<TrackFingerprint> {
   const samples = await decodeAudio(await readFile(path), {
