@@ -1,13 +1,10 @@
 import { averageAroundBands, getBand } from './bands.ts';
 import { averageOverTime, createMatrix, getRow, type Matrix } from './matrix.ts';
-import {
-  BIN_COUNT,
-  HALF_SECOND_FRAMES,
-  ONSET_DELAY_FRAMES,
-  type Spectrogram,
-} from './spectrogram.ts';
+import { BIN_COUNT, ONSET_DELAY_FRAMES, type Spectrogram } from './spectrogram.ts';
 
-const ONSET_WEIGHT = 0.5;
+const ONSET_WEIGHT = 0.25;
+/** 1.5 seconds, so that a slow swell still stands out from its mean. */
+const MEAN_RADIUS_FRAMES = 48;
 /** In standard deviations. The cap keeps a few loud coincidences from making a match. */
 const MAX_EVIDENCE = 3;
 /** In dB². It keeps a constant bin from being amplified. */
@@ -51,7 +48,7 @@ export function computeEvidenceMap({ contrast }: Spectrogram): Matrix {
     subtractRow(row, getRow(contrast, frame - ONSET_DELAY_FRAMES), ONSET_WEIGHT);
   });
 
-  const timeMeans = averageOverTime(evidence, HALF_SECOND_FRAMES);
+  const timeMeans = averageOverTime(evidence, MEAN_RADIUS_FRAMES);
   evidence.forEach((row, frame) => subtractRow(row, getRow(timeMeans, frame), 1));
 
   const variances = subtractBandMeans(evidence);

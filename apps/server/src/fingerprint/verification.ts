@@ -16,40 +16,52 @@ export const CONCLUSIVE_SCORE = 12;
 // score below CONCLUSIVE_SCORE also needs evidence at most of the track's strongest peaks.
 const MIN_SCORE = 5.5;
 const STRONGEST_PEAK_COUNT = 50;
-const MIN_PEAK_EVIDENCE = 0.6;
+const MIN_PEAK_EVIDENCE = 0.5;
+const MIN_PRESENT_PEAK_COUNT = 30;
+
+/** The rank, by strength, at which a peak counts half. Weak peaks are the first lost in noise. */
+const HALF_WEIGHT_RANK = 100;
+
+interface PeakEvidence {
+  band: number;
+  evidence: number;
+}
 
 /** Returns the recording's evidence at each of the track's peaks that it covers. */
-function readEvidence(evidenceMap: Matrix, trackPeaks: Peak[], offsetFrames: number) {
+function readEvidence(
+  evidenceMap: Matrix,
+  trackPeaks: Peak[],
+  offsetFrames: number,
+): PeakEvidence[] {
   return trackPeaks
     .filter(({ frame }) => frame >= offsetFrames && frame < offsetFrames + evidenceMap.length)
-    .map(({ frame, bin, strength }) => ({
+    .map(({ frame, bin }) => ({
       band: getBand(bin),
-      strength,
       evidence: getRow(evidenceMap, frame - offsetFrames)[bin] ?? 0,
     }));
 }
 
-type PeakEvidence = ReturnType<typeof readEvidence>;
-
-/** Bands count equally, so that one repeated note cannot dominate. */
-function computeScore(peaks: PeakEvidence): number {
+function computeScore(rankedPeaks: PeakEvidence[]): number {
   const peakCountsByBand = new Uint16Array(getBand(BIN_COUNT) + 1);
-  for (const { band } of peaks) peakCountsByBand[band] = (peakCountsByBand[band] ?? 0) + 1;
-  const bandCount = peakCountsByBand.filter(Boolean).length;
+  for (const { band } of rankedPeaks) peakCountsByBand[band] = (peakCountsByBand[band] ?? 0) + 1;
 
-  return peaks.reduce(
-    (score, { band, evidence }) =>
-      score + evidence / Math.sqrt(bandCount * (peakCountsByBand[band] ?? 1)),
-    0,
-  );
+  let weightedSum = 0;
+  let variance = 0;
+  rankedPeaks.forEach(({ band, evidence }, rank) => {
+    // Peaks in one band share their weight, so that a repeated note cannot dominate.
+    const bandWeight = 1 / Math.sqrt(peakCountsByBand[band] ?? 1);
+    const weight = bandWeight / (1 + rank / HALF_WEIGHT_RANK);
+    weightedSum += weight * evidence;
+    variance += weight * weight;
+  });
+  return variance > 0 ? weightedSum / Math.sqrt(variance) : 0;
 }
 
-function hasMostStrongPeaks(peaks: PeakEvidence): boolean {
-  const strongestPeaks = peaks
-    .toSorted((first, second) => second.strength - first.strength)
-    .slice(0, STRONGEST_PEAK_COUNT);
-  const presentPeaks = strongestPeaks.filter(({ evidence }) => evidence >= MIN_PEAK_EVIDENCE);
-  return presentPeaks.length > strongestPeaks.length / 2;
+function hasMostStrongPeaks(rankedPeaks: PeakEvidence[]): boolean {
+  const presentPeaks = rankedPeaks
+    .slice(0, STRONGEST_PEAK_COUNT)
+    .filter(({ evidence }) => evidence >= MIN_PEAK_EVIDENCE);
+  return presentPeaks.length >= MIN_PRESENT_PEAK_COUNT;
 }
 
 /** Tests whether a recording is the track of `trackPeaks`, within a frame of `offsetFrames`. */
@@ -58,8 +70,9 @@ export function verifyCandidate(
   trackPeaks: Peak[],
   offsetFrames: number,
 ): Verification {
+  const rankedPeaks = trackPeaks.toSorted((first, second) => second.strength - first.strength);
   const { peaks, score } = [-1, 0, 1]
-    .map((shift) => readEvidence(evidenceMap, trackPeaks, offsetFrames + shift))
+    .map((shift) => readEvidence(evidenceMap, rankedPeaks, offsetFrames + shift))
     .map((shiftedPeaks) => ({ peaks: shiftedPeaks, score: computeScore(shiftedPeaks) }))
     .reduce((best, alignment) => (alignment.score > best.score ? alignment : best));
   const isMatch = score >= CONCLUSIVE_SCORE || (score >= MIN_SCORE && hasMostStrongPeaks(peaks));
