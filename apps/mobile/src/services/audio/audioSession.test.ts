@@ -37,6 +37,7 @@ async function startClients(...initialIds) {
     audio,
     platform,
     session,
+    session,
     clients,
     getState: platform.state.getState,
     getRunningIds: () => CLIENT_IDS.filter((id) => runningIds.has(id)),
@@ -148,6 +149,16 @@ describe('recording', () => {
     const phone = await startClients(...SOUND_IDS, 'recorder');
     await phone.stopClient('recorder');
     expect(phone.getRunningIds()).toEqual(['mixer', 'player']);
+  });
+
+  it('delays every new sound until the recorder has stopped', async () => {
+    const phone = await startClients('recorder');
+    const stopSlowly = () => new Promise((resolve) => setTimeout(resolve, 500));
+    phone.session.registerClient('recorder', { onInterrupt: stopSlowly });
+    void phone.clients.player.activate();
+    void phone.clients.mixer.activate();
+    await vi.advanceTimersByTimeAsync(499);
+    expect(phone.getState().isSessionActive).toBe(false);
   });
 
   it('ends when a sound starts', async () => {

@@ -41,6 +41,8 @@ export interface AudioSession {
   getContext(): AudioContext;
   /** Returns whether any client is starting, sounding or recording. */
   isActive(): boolean;
+  /** Returns how many times any client has been started since launch. */
+  getActivationCount(): number;
   registerClient(id: AudioClientId, handlers: AudioClientHandlers): AudioClient;
   /** Takes an event that the song player's library reported. */
   handlePlayerEvent(event: AudioSystemEvent): void;
@@ -49,6 +51,8 @@ export interface AudioSession {
 /** Applies core's audio-sharing decisions to the clients and to the platform. */
 export function createAudioSession(platform: AudioPlatform): AudioSession {
   let state = IDLE_AUDIO_SESSION;
+  let pendingStops = Promise.resolve();
+  let activationCount = 0;
   const handlersByClient = new Map<AudioClientId, AudioClientHandlers>();
   const isDuplicateCommand = createDuplicateCommandFilter();
   const output = createAudioOutput(platform, () => state);
@@ -71,9 +75,9 @@ export function createAudioSession(platform: AudioPlatform): AudioSession {
     }
 
     if (clientsToInterrupt.length > 0) {
-      await Promise.all(
-        clientsToInterrupt.map(async (id) => handlersByClient.get(id)?.onInterrupt()),
-      );
+      const stops = clientsToInterrupt.map(async (id) => handlersByClient.get(id)?.onInterrupt());
+      pendingStops = Promise.allSettled([pendingStops, ...stops]).then(() => undefined);
+      await pendingStops;
     }
     for (const id of clientsToResume) handlersByClient.get(id)?.onResume?.();
     notification.update();
@@ -86,8 +90,11 @@ export function createAudioSession(platform: AudioPlatform): AudioSession {
   }
 
   async function activate(id: AudioClientId): Promise<boolean> {
+    activationCount++;
     try {
       await applyTransition(activateClient(state, id));
+      // A client that an earlier transition interrupted may still be stopping.
+      await pendingStops;
       if (!state.activeClients.includes(id)) return false;
 
       // Requested on every start, because another app may have taken focus for good.
@@ -110,6 +117,7 @@ export function createAudioSession(platform: AudioPlatform): AudioSession {
   return {
     getContext: output.getContext,
     isActive: () => state.activeClients.length > 0,
+    getActivationCount: () => activationCount,
     handlePlayerEvent: (event) => handleEvent(event, 'player'),
     registerClient(id, handlers) {
       handlersByClient.set(id, handlers);

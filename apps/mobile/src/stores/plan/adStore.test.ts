@@ -47,9 +47,14 @@ it('loads no ad while a tool sounds', async () => {
   expect(adSlot.loadInterstitial).not.toHaveBeenCalled();
 });
 
-it('drops an ad that loads after sound has begun', async () => {
-  const { requestAd, showAd, metronome } = await launchWithAdSlot();
-  await Promise.all([requestAd(), metronome.getState().startPlayback()]);
+it('drops an ad that loads after sound has begun, even if it has ended again', async () => {
+  const { requestAd, showAd, adSlot, metronome } = await launchWithAdSlot();
+  adSlot.loadInterstitial.mockImplementation(async () => {
+    await metronome.getState().startPlayback();
+    metronome.getState().stopPlayback();
+    return { show: showAd };
+  });
+  await requestAd();
   expect(showAd).not.toHaveBeenCalled();
 });
 

@@ -46,8 +46,10 @@ export function createAdStore(
         if (!adSlot || get().isLoading || !isAdAllowed()) return;
         set({ isLoading: true });
         try {
+          const activationCount = audioSession.getActivationCount();
           const interstitial = await adSlot.loadInterstitial();
-          if (!interstitial || !isAdAllowed()) return;
+          const hasSoundBegun = audioSession.getActivationCount() !== activationCount;
+          if (!interstitial || hasSoundBegun || !isAdAllowed()) return;
 
           await interstitial.show();
           set({ lastShownAt: getCurrentDate().toISOString() });
