@@ -20,7 +20,7 @@ const ERROR_MESSAGES = {
 export function RenameSongDialog({ song }: { song: Song }) {
   const { id, title, artist, album = '' } = song;
   const renameSong = useAppStore('library', (state) => state.renameSong);
-  const submitAction = useOverlaySubmit();
+  const { submitAction } = useOverlaySubmit();
   const [input, setInput] = useState({ title, artist, album });
   const fields = FIELDS.map((field) => ({
     ...field,

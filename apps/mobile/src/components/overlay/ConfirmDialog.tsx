@@ -12,9 +12,9 @@ interface ConfirmDialogProps {
 
 /** Asks before a destructive action. */
 export function ConfirmDialog({ message, onConfirm, ...props }: ConfirmDialogProps) {
-  const submitAction = useOverlaySubmit();
+  const { submitAction, isSubmitting } = useOverlaySubmit();
   return (
-    <Dialog destructive onConfirm={() => submitAction(onConfirm)} {...props}>
+    <Dialog destructive loading={isSubmitting} onConfirm={() => submitAction(onConfirm)} {...props}>
       <Text color="textSecondary">{message}</Text>
     </Dialog>
   );

@@ -12,10 +12,18 @@ interface DialogProps extends PropsWithChildren {
   confirmLabel: string;
   onConfirm: () => void;
   destructive?: boolean;
+  loading?: boolean;
 }
 
 /** A dialog with Cancel and one action. The scrim does not close it, so typed text is kept. */
-export function Dialog({ title, confirmLabel, onConfirm, destructive, children }: DialogProps) {
+export function Dialog({
+  title,
+  confirmLabel,
+  onConfirm,
+  destructive,
+  loading,
+  children,
+}: DialogProps) {
   const styles = useStyles();
   const { progress, closeOverlay } = useCurrentOverlay();
 
@@ -35,6 +43,7 @@ export function Dialog({ title, confirmLabel, onConfirm, destructive, children }
           <Button
             label={confirmLabel}
             variant={destructive ? 'destructive' : 'primary'}
+            loading={loading}
             onPress={onConfirm}
             style={styles.action}
           />

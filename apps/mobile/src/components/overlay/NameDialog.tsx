@@ -14,7 +14,7 @@ interface NameDialogProps {
 }
 
 export function NameDialog({ title, initialName = '', maxLength, onSave }: NameDialogProps) {
-  const submitAction = useOverlaySubmit();
+  const { submitAction } = useOverlaySubmit();
   const [input, setInput] = useState(initialName);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const error = validateName(input, maxLength);

@@ -18,7 +18,7 @@ export function PresetSheet({ preset }: { preset: Preset }) {
   const { loadPreset, updatePreset, renamePreset, deletePreset } = useStores().presets.getState();
   const { isEdited } = usePresetStatus(preset);
   const { closeOverlay } = useCurrentOverlay();
-  const submitAction = useOverlaySubmit();
+  const { submitAction } = useOverlaySubmit();
 
   function handleRevert() {
     loadPreset(preset);
