@@ -28,6 +28,8 @@ export async function createServer(
     },
   });
   server.addHook('onClose', () => database.end());
+  // Otherwise a client that sends a JSON content type with every request gets 400 for no body.
+  server.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(() => {
     throw new HttpError(404, 'The route does not exist');

@@ -45,5 +45,6 @@ export function postSession(serverUrl, body) {
 }
 
 export function sendDelete(url, sessionToken) {
-  return fetch(url, { method: 'DELETE', headers: { authorization: `Bearer ${sessionToken}` } });
+  const headers = { authorization: `Bearer ${sessionToken}`, 'content-type': 'application/json' };
+  return fetch(url, { method: 'DELETE', headers });
 }
