@@ -64,12 +64,22 @@ export async function ensureDevelopmentDatabase(): Promise<string> {
   return url;
 }
 
+export function closeConnections(name: string): Promise<void> {
+  return runAdminStatement(
+    `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+     WHERE datname = ${pg.escapeLiteral(name)} AND usename = current_user`,
+  );
+}
+
+async function dropDatabase(name: string): Promise<void> {
+  // WITH (FORCE) needs a superuser if autovacuum happens to be connected.
+  await closeConnections(name);
+  await runAdminStatement(`DROP DATABASE ${pg.escapeIdentifier(name)}`);
+}
+
 /** Creates an empty database beside the development one, for a test or a benchmark. */
 export async function createTemporaryDatabase() {
   const name = `tactwell_test_${randomBytes(6).toString('hex')}`;
   await createDatabase(name);
-  return {
-    url: getDatabaseUrl(name),
-    drop: () => runAdminStatement(`DROP DATABASE ${name} WITH (FORCE)`),
-  };
+  return { url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
 }

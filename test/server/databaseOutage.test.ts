@@ -1,5 +1,5 @@
 import { loadDemoCatalog } from '@dev/server/demoCatalog.ts';
-import { runAdminStatement } from '@dev/server/databases.ts';
+import { closeConnections, runAdminStatement } from '@dev/server/databases.ts';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createTuneWav, postRecording } from './support/recordings.ts';
 import { createTestBackend } from './support/testServer.ts';
@@ -12,10 +12,7 @@ const recording = createTuneWav(1);
 
 async function stopDatabase() {
   await runAdminStatement(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
-  await runAdminStatement(
-    `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
-     WHERE datname = '${name}' AND usename = current_user`,
-  );
+  await closeConnections(name);
 }
 
 function startDatabase() {
