@@ -5,6 +5,7 @@ import {
   DEMO_TRACK_WITH_ALL_LINKS,
   DEMO_TRACK_WITH_VIDEO_LINK,
   DEMO_TRACKS,
+  UNKNOWN_TUNE_SEED,
 } from '@dev/tunes/demoTracks.ts';
 import { generateTune } from '@dev/tunes/generateTune.ts';
 import { randomLcg, randomNormal } from 'd3-random';
@@ -74,6 +75,17 @@ describe('POST /recognize', () => {
       }),
       { numRuns: 10 },
     );
+  });
+
+  it('does not match a tune that shares only a few notes with a track', async () => {
+    const options = { durationSeconds: 10, sampleRate: 8000 };
+    const track = generateTune({ ...options, seed });
+    const isSharedSample = (index) => index % 8000 < 2000;
+    const samples = generateTune({ ...options, seed: UNKNOWN_TUNE_SEED }).map((sample, index) =>
+      isSharedSample(index) ? track[index] : sample,
+    );
+
+    expect(await recognizeFile(encodeWav(samples, 8000))).toEqual({ matched: false });
   });
 
   it.each([
