@@ -1,7 +1,6 @@
 import { openNoiseTab, turnOnSound, typeCustomMinutes } from '../mixer/mixerActions.ts';
 import { getButton } from '../support/appActions.ts';
 import {
-  captureSeconds,
   getCapturedFrameCount,
   getCapturedLevels,
   installAudioCapture,
@@ -25,7 +24,8 @@ test('9. a one-minute sleep timer fades the mix to silence and stops it', async 
   // A suspended context would hide a source that was left running.
   await waitForSuspendedContext(page);
   await page.evaluate(() => audioCapture.getContext().resume());
-  await captureSeconds(page, 3);
+  const countCapturedSeconds = async () => (await getCapturedLevels(page, startFrame)).length;
+  await expect.poll(countCapturedSeconds).toBeGreaterThan(61);
 
   const levels = await getCapturedLevels(page, startFrame);
   expect(levels[0]).toBeGreaterThan(0.02);
