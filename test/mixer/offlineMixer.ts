@@ -15,13 +15,23 @@ export function createConstantAudio(options) {
 }
 
 export async function startOfflineMixer(audio, layers, remainingSeconds = null) {
+  const decodeAudioData = vi.spyOn(audio.context, 'decodeAudioData');
+  async function waitForDecoding() {
+    await new Promise(setImmediate);
+    // Each finished decode appends the next one to the results.
+    for (const { value } of decodeAudioData.mock.results) {
+      await value;
+      await new Promise(setImmediate);
+    }
+  }
+
   const callbacks = { onDecodeError: vi.fn(), onFadeEnded: vi.fn() };
   const engine = createMixerEngine(audio.context, {
     resolveAudioAsset: async (asset) => asset,
     ...callbacks,
   });
   engine.setLayers(layers);
-  await engine.waitForDecoding();
+  await waitForDecoding();
   engine.start(remainingSeconds);
-  return { engine, ...callbacks };
+  return { engine, waitForDecoding, ...callbacks };
 }

@@ -14,7 +14,7 @@ async function startRain({ durationSeconds = 5, remainingSeconds = null } = {}) 
   async function setLayersAt(seconds, layers) {
     audio.advanceClockTo(seconds);
     mixer.engine.setLayers(layers);
-    await mixer.engine.waitForDecoding();
+    await mixer.waitForDecoding();
   }
 
   /** Returns the output relative to one layer at full volume. */

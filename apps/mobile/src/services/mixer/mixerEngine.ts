@@ -18,8 +18,8 @@ interface MixerEngineOptions extends MixerServices, Pick<SoundCacheOptions, 'onD
 export interface MixerEngine {
   /** Applies at once while playing. A new layer joins as soon as it is decoded. */
   setLayers(layers: readonly Layer[]): void;
-  /** Resolves when each current layer is decoded or has failed. */
-  waitForDecoding(): Promise<void>;
+  /** Resolves when any current layer is decoded, or all have failed. */
+  waitForFirstSound(): Promise<void>;
   start(remainingSeconds: number | null): void;
   setRemainingSeconds(remainingSeconds: number | null): void;
   stop(): void;
@@ -83,7 +83,7 @@ export function createMixerEngine(
       cache.retainSounds(layers.map(({ soundId }) => soundId));
       updateSources();
     },
-    waitForDecoding: () => cache.waitForDecoding(),
+    waitForFirstSound: () => cache.waitForFirstSound(),
     start(remainingSeconds) {
       masterBus = createMasterBus(context, calculateEndTime(remainingSeconds));
       updateSources();

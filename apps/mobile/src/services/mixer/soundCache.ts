@@ -1,4 +1,5 @@
 import type { SoundId } from '@tactwell/core/mixer';
+import pLimit from 'p-limit';
 import type { AudioBuffer } from 'react-native-audio-api';
 
 export interface SoundCacheOptions {
@@ -9,11 +10,13 @@ export interface SoundCacheOptions {
 
 /** Holds the decoded buffers of the sounds that are on, about 4.5 MB each. */
 export function createSoundCache({ decodeSound, onDecoded, onDecodeError }: SoundCacheOptions) {
+  // Parallel decodes would all finish late. In sequence, the first sound can start early.
+  const enqueue = pLimit(1);
   const requestBySound = new Map<SoundId, Promise<AudioBuffer>>();
   const bufferBySound = new Map<SoundId, AudioBuffer>();
 
   function requestSound(soundId: SoundId): void {
-    const request = decodeSound(soundId);
+    const request = enqueue(decodeSound, soundId);
     const isCurrent = () => requestBySound.get(soundId) === request;
     requestBySound.set(soundId, request);
     request.then(
@@ -41,8 +44,9 @@ export function createSoundCache({ decodeSound, onDecoded, onDecodeError }: Soun
 
     getBuffer: (soundId: SoundId) => bufferBySound.get(soundId),
 
-    async waitForDecoding(): Promise<void> {
-      await Promise.allSettled([...requestBySound.values()]);
+    async waitForFirstSound(): Promise<void> {
+      // Each failure has gone to `onDecodeError` already.
+      await Promise.allSettled([Promise.any([...requestBySound.values()])]);
     },
   };
 }

@@ -20,6 +20,15 @@ describe('Play', () => {
     await Promise.all(starts);
   });
 
+  it('does not wait for a second sound to be decoded', async () => {
+    const { actions, audio, getStatus } = await launchMixer();
+    await vi.waitFor(() => expect(audio.context.decodeAudioData).toHaveBeenCalled());
+    audio.context.decodeAudioData.mockReturnValue(new Promise(() => {}));
+    actions.changeChannel('fan', { isOn: true });
+    actions.startPlayback();
+    await expect.poll(getStatus).toBe('playing');
+  });
+
   it('opens the paywall at the limit', async () => {
     const app = await launchMixer();
     spendAllUses(app);

@@ -70,7 +70,7 @@ export function createMixerStore(
       set({ status: 'starting' });
       try {
         const isActive = await audioClient.activate();
-        await getEngine().waitForDecoding();
+        await getEngine().waitForFirstSound();
         if (!isActive || get().status !== 'starting') return false;
 
         getEngine().start(getRemainingSeconds());
