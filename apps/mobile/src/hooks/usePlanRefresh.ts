@@ -4,7 +4,8 @@ import { useAppStore } from './useAppStore';
 
 /** Checks the local date and the subscription at launch and on each return to the app. */
 export function usePlanRefresh(): void {
-  const isForeground = useAppState() === 'active';
+  // iOS can still report `inactive` during launch.
+  const isForeground = useAppState() !== 'background';
   const refreshDate = useAppStore('usage', (state) => state.refreshDate);
   const refreshEntitlement = useAppStore('entitlement', (state) => state.refreshEntitlement);
 

@@ -4,7 +4,7 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Metronome from 'lucide-react-native/icons/metronome';
 import Music from 'lucide-react-native/icons/music';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { CappedFontScale, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -18,6 +18,9 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Noise: Waves,
   Metronome,
 };
+
+// iOS has no accessibility trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabBarProps extends BottomTabBarProps {
   onTabChange: () => void;
@@ -42,7 +45,7 @@ export function TabBar({ state, navigation, insets, onTabChange }: TabBarProps) 
             return (
               <Touchable
                 key={key}
-                accessibilityRole="tab"
+                accessibilityRole={TAB_ROLE}
                 aria-selected={isSelected}
                 onPress={() => selectTab(name)}
                 style={styles.tab}

@@ -1,4 +1,4 @@
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { radii, sizes, spacing, textVariants } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/useTheme';
 import { Text } from './Text';
@@ -26,7 +26,8 @@ export function TextField({ label, counter, error, ...props }: TextFieldProps) {
       </View>
       <TextInput
         aria-label={label}
-        selectionColor={colors.accentStroke}
+        // Android would draw this as an opaque highlight, and takes the accent from its theme.
+        selectionColor={Platform.OS === 'ios' ? colors.accentStroke : undefined}
         style={[styles.input, Boolean(error) && styles.invalidInput]}
         {...props}
       />
