@@ -1,1 +1,2 @@
 export * from './byId.ts';
+export * from './sortNewestFirst.ts';

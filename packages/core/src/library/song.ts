@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineListRecord } from '../records/index.ts';
+import { timestampSchema } from '../time/index.ts';
 
 const songSchema = z.object({
   id: z.string().min(1),
@@ -16,8 +17,7 @@ const songSchema = z.object({
   durationMs: z.int().min(0),
   /** Relative like `fileUri`. The media library supplies a scanned song's artwork on demand. */
   artworkUri: z.string().optional(),
-  /** Milliseconds since the Unix epoch. */
-  addedAt: z.number(),
+  addedAt: timestampSchema,
   /** False from a failed attempt to play the song until it next plays. */
   isAvailable: z.boolean(),
 });

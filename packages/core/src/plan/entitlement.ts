@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRecord } from '../records/index.ts';
-import { DAY_MS } from '../time/index.ts';
+import { DAY_MS, timestampSchema } from '../time/index.ts';
 
 export const PLANS = ['weekly', 'monthly', 'yearly'] as const;
 
@@ -10,8 +10,8 @@ const entitlementSchema = z.object({
   isVip: z.boolean(),
   plan: z.enum(PLANS).nullable(),
   /** Null for a Google Play subscription too, because Play gives the device no expiry. */
-  expiresAt: z.iso.datetime().nullable(),
-  lastCheckedAt: z.iso.datetime(),
+  expiresAt: timestampSchema.nullable(),
+  lastCheckedAt: timestampSchema,
 });
 
 export type Plan = (typeof PLANS)[number];
@@ -29,7 +29,7 @@ export type BillingResult =
   | { status: 'cancelled' };
 
 export function createFreeEntitlement(checkedAt: Date): Entitlement {
-  return { isVip: false, plan: null, expiresAt: null, lastCheckedAt: checkedAt.toISOString() };
+  return { isVip: false, plan: null, expiresAt: null, lastCheckedAt: checkedAt.getTime() };
 }
 
 export function createVipEntitlement(
@@ -40,8 +40,8 @@ export function createVipEntitlement(
   return {
     isVip: true,
     plan,
-    expiresAt: expiresAt?.toISOString() ?? null,
-    lastCheckedAt: checkedAt.toISOString(),
+    expiresAt: expiresAt?.getTime() ?? null,
+    lastCheckedAt: checkedAt.getTime(),
   };
 }
 
@@ -54,5 +54,5 @@ export const entitlementRecord = defineRecord({
 
 /** Ignores `expiresAt`, because only the store knows whether the subscription renewed. */
 export function isVipAt({ isVip, lastCheckedAt }: Entitlement, now: Date): boolean {
-  return isVip && now.getTime() - Date.parse(lastCheckedAt) <= MAX_CACHE_AGE_MS;
+  return isVip && now.getTime() - lastCheckedAt <= MAX_CACHE_AGE_MS;
 }

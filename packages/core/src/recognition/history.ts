@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { recognizedTrackSchema, type RecognizedTrack } from '../api/index.ts';
 import { defineListRecord } from '../records/index.ts';
+import { timestampSchema } from '../time/index.ts';
 
 const MAX_TEXT_LENGTH = 300;
 const MAX_URL_LENGTH = 2000;
@@ -10,8 +11,7 @@ export const MATCHES_PER_CHUNK = 16;
 
 const recognitionMatchSchema = recognizedTrackSchema.extend({
   id: z.string().min(1),
-  /** Milliseconds since the Unix epoch. */
-  recognizedAt: z.number(),
+  recognizedAt: timestampSchema,
 });
 
 export type RecognitionMatch = z.infer<typeof recognitionMatchSchema>;
@@ -21,10 +21,6 @@ export const historyRecord = defineListRecord({
   label: 'history',
   schema: recognitionMatchSchema,
 });
-
-export function sortNewestFirst(matches: readonly RecognitionMatch[]): RecognitionMatch[] {
-  return [...matches].sort((first, second) => second.recognizedAt - first.recognizedAt);
-}
 
 function truncateText(text: string): string {
   return Array.from(text).slice(0, MAX_TEXT_LENGTH).join('').trimEnd();

@@ -1,2 +1,3 @@
 export * from './formatDuration.ts';
+export * from './timestamp.ts';
 export * from './units.ts';

@@ -46,10 +46,10 @@ it('reloads what any sequence of appends and removals left', async () => {
   );
 });
 
-it('rewrites only the chunk that holds an updated item', async () => {
+it('rewrites only the chunk that holds the updated items, once', async () => {
   const { list, storage } = openList(await storeItems('abcde'));
   const setItem = vi.spyOn(storage, 'setItem');
-  await list.update('c', { name: 'new' });
+  await list.update(['c', 'd'], { name: 'new' });
   expect(setItem.mock.calls.map(([key]) => key)).toEqual(['items/1']);
 });
 
@@ -77,5 +77,12 @@ it.each(['getAllKeys', 'getItem'])('refuses to append after %s failed', async (m
   vi.spyOn(storage, method).mockRejectedValueOnce(new Error('Database locked'));
   expect(await list.append(createItems('x'))).toBe(false);
   expect(onError).toHaveBeenLastCalledWith({ type: 'readFailed', label: 'items' });
+  expect(await loadIds(storage)).toEqual([...'abc']);
+});
+
+it('refuses to clear while a chunk is unreadable, because its items would return', async () => {
+  const { list, storage } = openList(await storeItems('abc'));
+  vi.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('Database locked'));
+  expect(await list.clear()).toBe(false);
   expect(await loadIds(storage)).toEqual([...'abc']);
 });

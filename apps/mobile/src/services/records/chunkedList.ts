@@ -1,4 +1,4 @@
-import { removeById, updateById } from '@tactwell/core/collections';
+import { removeById } from '@tactwell/core/collections';
 import type { RecordCodec } from '@tactwell/core/records';
 import pLimit from 'p-limit';
 import type { Records, StoredRecord } from './records';
@@ -18,7 +18,8 @@ export interface ChunkedList<Item> {
   subscribe(listener: ChangeListener<Item>): void;
   /** Consumes `items` one chunk at a time. Chunks saved before a failure stay in the list. */
   append(items: Iterable<Item>): Promise<boolean>;
-  update(id: string, changes: Partial<Item>): Promise<boolean>;
+  /** Writes each chunk that holds one of `ids` once. */
+  update(ids: readonly string[], changes: Partial<Item>): Promise<boolean>;
   remove(id: string): Promise<boolean>;
   clear(): Promise<boolean>;
 }
@@ -52,7 +53,6 @@ export function openChunkedList<Item extends { id: string }>(
   const chunks: Chunk<Item>[] = [];
   const listeners: ChangeListener<Item>[] = [];
   let loading: Promise<{ isComplete: boolean }> | undefined;
-  // Set if intact items may be stored but not loaded. Appending could then duplicate them.
   let blockingError: 'readFailed' | 'newerVersion' | undefined;
 
   function openNextChunk(): Chunk<Item> {
@@ -104,12 +104,16 @@ export function openChunkedList<Item extends { id: string }>(
     return chunks.find(({ items }) => items.length < chunkSize) ?? openNextChunk();
   }
 
-  async function appendItems(items: Iterable<Item>): Promise<boolean> {
+  /** Resolves with false, and reports why, if intact items may be stored but not loaded. */
+  async function checkFullyLoaded(): Promise<boolean> {
     await load();
-    if (blockingError) {
-      records.reportError({ type: blockingError, label: codec.label });
-      return false;
-    }
+    if (blockingError) records.reportError({ type: blockingError, label: codec.label });
+    return !blockingError;
+  }
+
+  async function appendItems(items: Iterable<Item>): Promise<boolean> {
+    // An item that is not loaded could be appended a second time.
+    if (!(await checkFullyLoaded())) return false;
 
     let chunk = findChunkWithSpace();
     let chunkItems = [...chunk.items];
@@ -123,18 +127,38 @@ export function openChunkedList<Item extends { id: string }>(
     return chunkItems.length === chunk.items.length || saveChunk(chunk, chunkItems);
   }
 
-  async function editChunkOf(id: string, getNextItems: (items: Item[]) => Item[]) {
+  /** Rewrites the chunks that hold an affected item, and stops at the first failure. */
+  async function editChunks(
+    isAffected: (item: Item) => boolean,
+    getNextItems: (items: Item[]) => Item[],
+  ): Promise<boolean> {
     await load();
-    const chunk = chunks.find(({ items }) => items.some((item) => item.id === id));
-    return !chunk || saveChunk(chunk, getNextItems(chunk.items));
-  }
-
-  async function clearChunks(): Promise<boolean> {
-    await load();
-    for (const chunk of chunks) {
-      if (chunk.items.length > 0 && !(await saveChunk(chunk, []))) return false;
+    for (const chunk of chunks.filter(({ items }) => items.some(isAffected))) {
+      if (!(await saveChunk(chunk, getNextItems(chunk.items)))) return false;
     }
     return true;
+  }
+
+  function updateItems(ids: ReadonlySet<string>, changes: Partial<Item>): Promise<boolean> {
+    return editChunks(
+      (item) => ids.has(item.id),
+      (items) => items.map((item) => (ids.has(item.id) ? { ...item, ...changes } : item)),
+    );
+  }
+
+  function removeItem(id: string): Promise<boolean> {
+    return editChunks(
+      (item) => item.id === id,
+      (items) => removeById(items, id),
+    );
+  }
+
+  async function clearItems(): Promise<boolean> {
+    if (!(await checkFullyLoaded())) return false;
+    return editChunks(
+      () => true,
+      () => [],
+    );
   }
 
   return {
@@ -142,8 +166,8 @@ export function openChunkedList<Item extends { id: string }>(
     getItems: () => chunks.flatMap(({ items }) => items),
     subscribe: (listener) => listeners.push(listener),
     append: (items) => enqueue(appendItems, items),
-    update: (id, changes) => enqueue(editChunkOf, id, (items) => updateById(items, id, changes)),
-    remove: (id) => enqueue(editChunkOf, id, (items) => removeById(items, id)),
-    clear: () => enqueue(clearChunks),
+    update: (ids, changes) => enqueue(updateItems, new Set(ids), changes),
+    remove: (id) => enqueue(removeItem, id),
+    clear: () => enqueue(clearItems),
   };
 }

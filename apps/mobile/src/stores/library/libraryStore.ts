@@ -85,7 +85,7 @@ export function createLibraryStore(
       },
 
       addSongs: (songs) => songList.append(songs).finally(publishSongs),
-      renameSong: (id, tags) => songList.update(id, tags).finally(publishSongs),
+      renameSong: (id, tags) => songList.update([id], tags).finally(publishSongs),
 
       async deleteSong(id) {
         const removeSong = () => songList.remove(id).finally(publishSongs);
@@ -95,7 +95,7 @@ export function createLibraryStore(
 
       async setSongAvailable(id, isAvailable) {
         if (get().songsById.get(id)?.isAvailable === isAvailable) return;
-        await songList.update(id, { isAvailable }).finally(publishSongs);
+        await songList.update([id], { isAvailable }).finally(publishSongs);
       },
 
       getPlaybackUri: (song) => fileStorage.resolveUri(song.fileUri),

@@ -1,3 +1,4 @@
+import { MIXES_PER_CHUNK } from '@tactwell/core/mixer';
 import { expect, it, vi } from 'vitest';
 import { launchStores } from '@test/support/launchStores.ts';
 
@@ -24,7 +25,7 @@ it('changes only the name and the update time on a rename', async () => {
   getCurrentDate.mockReturnValue(new Date('2027-03-02T08:00:00Z'));
   await savedMixes.getState().renameMix(original.id, 'Storm');
   expect(savedMixes.getState().mixes).toEqual([
-    { ...original, name: 'Storm', updatedAt: '2027-03-02T08:00:00.000Z' },
+    { ...original, name: 'Storm', updatedAt: Date.parse('2027-03-02T08:00:00Z') },
   ]);
 });
 
@@ -34,4 +35,13 @@ it('reports a mix that could not be saved and does not list it', async () => {
   expect(await savedMixes.getState().saveMix('Night', LAYERS)).toBe(false);
   expect(getNames(savedMixes)).toEqual([]);
   expect(toast.getState().toast.message).toMatch(/^Couldn’t save your mixes/);
+});
+
+it('continues in a second stored value when the first is full', async () => {
+  const { savedMixes, storage } = await launchStores();
+  for (let index = 0; index <= MIXES_PER_CHUNK; index++) {
+    await savedMixes.getState().saveMix(`Mix ${index}`, LAYERS);
+  }
+  expect([...storage.items.keys()]).toEqual(['mixes/0', 'mixes/1']);
+  expect(getNames((await launchStores({ storage })).savedMixes)).toEqual(getNames(savedMixes));
 });

@@ -1,9 +1,11 @@
-import { removeById, updateById } from '@tactwell/core/collections';
-import { mixesRecord, type Layer, type Mix } from '@tactwell/core/mixer';
+import { sortNewestFirst } from '@tactwell/core/collections';
+import { MIXES_PER_CHUNK, mixesRecord, type Layer, type Mix } from '@tactwell/core/mixer';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { openChunkedList } from '@/services/records/chunkedList';
 import type { StoreDependencies } from '../StoreDependencies';
 
 interface SavedMixState {
+  /** Newest first. */
   mixes: Mix[];
 }
 
@@ -23,37 +25,32 @@ export function createSavedMixStore({
   services,
   toast,
 }: StoreDependencies): SavedMixStore {
-  const record = records.open(mixesRecord);
-  const getTimestamp = () => services.getCurrentDate().toISOString();
+  const mixList = openChunkedList(records, mixesRecord, MIXES_PER_CHUNK);
+  const getTimestamp = () => services.getCurrentDate().getTime();
 
   return createStore((set) => {
-    async function updateList(getNextList: (mixes: Mix[]) => Mix[]): Promise<boolean> {
-      const { isSaved, value: mixes } = await record.update(getNextList);
-      set({ mixes });
-      return isSaved;
+    function publishMixes() {
+      set({ mixes: sortNewestFirst(mixList.getItems(), (mix) => mix.createdAt) });
     }
 
     return {
       mixes: [],
 
-      async hydrate() {
-        const { value: mixes } = await record.load();
-        set({ mixes });
-      },
+      hydrate: () => mixList.load().then(publishMixes),
 
       async saveMix(name, layers) {
         const createdAt = getTimestamp();
         const mix = { id: services.createId(), name, layers, createdAt, updatedAt: createdAt };
-        const isSaved = await updateList((mixes) => [mix, ...mixes]);
+        const isSaved = await mixList.append([mix]).finally(publishMixes);
         // On a small phone the new row is outside the viewport.
         if (isSaved) toast.getState().showSuccess('Mix saved');
         return isSaved;
       },
 
       renameMix: (id, name) =>
-        updateList((mixes) => updateById(mixes, id, { name, updatedAt: getTimestamp() })),
+        mixList.update([id], { name, updatedAt: getTimestamp() }).finally(publishMixes),
 
-      deleteMix: (id) => updateList((mixes) => removeById(mixes, id)),
+      deleteMix: (id) => mixList.remove(id).finally(publishMixes),
     };
   });
 }

@@ -5,7 +5,7 @@ import type { PlanDependencies } from '../StoreDependencies';
 import type { EntitlementStore } from './entitlementStore';
 
 interface AdState {
-  lastShownAt: string | null;
+  lastShownAt: number | null;
   isLoading: boolean;
 }
 
@@ -52,7 +52,7 @@ export function createAdStore(
           if (!interstitial || hasSoundBegun || !isAdAllowed()) return;
 
           await interstitial.show();
-          set({ lastShownAt: getCurrentDate().toISOString() });
+          set({ lastShownAt: getCurrentDate().getTime() });
           await record.save(get().lastShownAt);
         } catch (error) {
           logFailure('show an interstitial', error);

@@ -1,9 +1,9 @@
 import type { RecognizedTrack } from '@tactwell/core/api';
+import { sortNewestFirst } from '@tactwell/core/collections';
 import {
   createMatch,
   historyRecord,
   MATCHES_PER_CHUNK,
-  sortNewestFirst,
   type RecognitionMatch,
 } from '@tactwell/core/recognition';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -31,7 +31,8 @@ export function createHistoryStore({ records, services }: StoreDependencies): Hi
 
   return createStore((set) => {
     function publishMatches() {
-      set({ isLoaded: true, matches: sortNewestFirst(matchList.getItems()) });
+      const matches = sortNewestFirst(matchList.getItems(), (match) => match.recognizedAt);
+      set({ isLoaded: true, matches });
     }
 
     return {
