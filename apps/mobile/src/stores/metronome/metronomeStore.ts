@@ -10,6 +10,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AUDIO_START_ERROR_MESSAGE } from '@/services/audio/audioSession';
 import { logFailure } from '@/services/logging';
 import { createMetronomeEngine, type MetronomeEngine } from '@/services/metronome/metronomeEngine';
+import type { UseReservation } from '../plan/usageStore';
 import type { StoreDependencies } from '../StoreDependencies';
 
 const COMMIT_INTERVAL_MS = 250;
@@ -40,31 +41,35 @@ export function createMetronomeStore(dependencies: StoreDependencies): Metronome
   const { audioSession, records, toast, usage } = dependencies;
   const settingsRecord = records.open(metronomeSettingsRecord);
   let engine: MetronomeEngine | undefined;
+  /** The use of the start in progress. Stopping refunds it and cancels that start. */
+  let pendingReservation: UseReservation | undefined;
 
   return createStore((set, get) => {
     const audioClient = audioSession.registerClient('metronome', { onInterrupt: stopEngine });
     const commitSettingsThrottled = throttle(commitSettings, COMMIT_INTERVAL_MS);
 
-    /** Resolves with whether the engine started. */
-    async function startEngine(): Promise<boolean> {
+    async function startEngine(reservation: UseReservation) {
+      pendingReservation = reservation;
+      set({ status: 'starting' });
       try {
         updateNotification();
         const isActive = await audioClient.activate();
-        if (!isActive || get().status !== 'starting') return false;
+        if (!isActive || pendingReservation !== reservation) return;
 
         engine ??= createMetronomeEngine(audioSession.getContext());
         engine.start(get().settings);
+        pendingReservation = undefined;
         set({ status: 'playing' });
-        return true;
       } catch (error) {
         logFailure('start the metronome', error);
         get().stopPlayback();
         toast.getState().showError(AUDIO_START_ERROR_MESSAGE);
-        return false;
       }
     }
 
     function stopEngine() {
+      pendingReservation?.refund();
+      pendingReservation = undefined;
       engine?.stop();
       set({ status: 'stopped' });
     }
@@ -100,10 +105,7 @@ export function createMetronomeStore(dependencies: StoreDependencies): Metronome
       async startPlayback() {
         if (get().status !== 'stopped') return;
         const reservation = usage.getState().reserveUse('metronome');
-        if (!reservation) return;
-
-        set({ status: 'starting' });
-        if (!(await startEngine())) reservation.refund();
+        if (reservation) await startEngine(reservation);
       },
 
       stopPlayback() {

@@ -29,6 +29,15 @@ describe('Play', () => {
     await expect.poll(getStatus).toBe('playing');
   });
 
+  it('spends a use if an interruption came before the first sound', async () => {
+    const { actions, audioPlatform, getStatus, getUseCount } = await launchMixer();
+    const interruptedStart = actions.startPlayback();
+    audioPlatform.raiseEvent({ type: 'headphonesDisconnected' });
+    await interruptedStart;
+    await actions.startPlayback();
+    expect([getStatus(), getUseCount()]).toEqual(['playing', 1]);
+  });
+
   it('opens the paywall at the limit', async () => {
     const app = await launchMixer();
     spendAllUses(app);

@@ -14,6 +14,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AUDIO_START_ERROR_MESSAGE } from '@/services/audio/audioSession';
 import { logFailure } from '@/services/logging';
 import { createMixerEngine, type MixerEngine } from '@/services/mixer/mixerEngine';
+import { createFreeReservation, type UseReservation } from '../plan/usageStore';
 import type { StoreDependencies } from '../StoreDependencies';
 import type { SleepTimerStore } from './sleepTimerStore';
 
@@ -41,13 +42,14 @@ export function createMixerStore(
   const { setTimer, getRemainingSeconds } = sleepTimer.getState();
   let engine: MixerEngine | undefined;
   let sleepTimeout: ReturnType<typeof setTimeout> | undefined;
+  /** The use of the start in progress. Stopping refunds it and cancels that start. */
+  let pendingReservation: UseReservation | undefined;
+  /** True from the first sound until `stopPlayback`. One use covers all of that time. */
+  let hasSounded = false;
 
   return createStore((set, get) => {
     const audioClient = audioSession.registerClient('mixer', {
-      onInterrupt() {
-        engine?.stop();
-        set({ status: 'interrupted' });
-      },
+      onInterrupt: stopEngine,
       onResume() {
         if (getRemainingSeconds() === 0) handleTimerEnded();
         else void get().startPlayback();
@@ -64,25 +66,31 @@ export function createMixerStore(
       return engine;
     }
 
-    /** Resolves with whether the engine started. */
-    async function startEngine(): Promise<boolean> {
-      const previousStatus = get().status;
+    async function startEngine(reservation: UseReservation) {
+      pendingReservation = reservation;
       set({ status: 'starting' });
       try {
         const isActive = await audioClient.activate();
         await getEngine().waitForFirstSound();
-        if (!isActive || get().status !== 'starting') return false;
+        if (!isActive || pendingReservation !== reservation) return;
 
         getEngine().start(getRemainingSeconds());
+        pendingReservation = undefined;
+        hasSounded = true;
         set({ status: 'playing' });
-        return true;
       } catch (error) {
         logFailure('start the mix', error);
-        get().stopPlayback();
-        set({ status: previousStatus });
+        stopEngine();
+        audioClient.deactivate();
         toast.getState().showError(AUDIO_START_ERROR_MESSAGE);
-        return false;
       }
+    }
+
+    function stopEngine() {
+      pendingReservation?.refund();
+      pendingReservation = undefined;
+      engine?.stop();
+      set({ status: hasSounded ? 'interrupted' : 'stopped' });
     }
 
     function applyChannels(channels: Channels) {
@@ -125,18 +133,15 @@ export function createMixerStore(
         const { status, channels } = get();
         if (status === 'starting' || status === 'playing' || !hasLayers(channels)) return;
 
-        if (status === 'interrupted') {
-          await startEngine();
-          return;
-        }
-        const reservation = usage.getState().reserveUse('noise');
-        if (reservation && !(await startEngine())) reservation.refund();
+        const reservation = hasSounded
+          ? createFreeReservation()
+          : usage.getState().reserveUse('noise');
+        if (reservation) await startEngine(reservation);
       },
 
       stopPlayback() {
-        if (get().status === 'stopped') return;
-        engine?.stop();
-        set({ status: 'stopped' });
+        hasSounded = false;
+        stopEngine();
         audioClient.deactivate();
       },
 

@@ -105,3 +105,20 @@ describe('the metronome', () => {
     expect(metronome.getState().status).toBe('playing');
   });
 });
+
+it('keeps a reset when the earlier date returns after a relaunch', async () => {
+  const { storage } = await launchWithUses(10);
+  await new Promise(setImmediate);
+  vi.setSystemTime('2027-03-11T12:00:00+01:00');
+  await launchStores({ storage });
+  vi.setSystemTime('2027-03-10T12:00:00+01:00');
+  expect(getUseCount((await launchStores({ storage })).usage)).toBe(0);
+});
+
+it('grants the tenth use to a start that follows a cancelled start', async () => {
+  const { usage, metronome } = await launchWithUses(9);
+  void metronome.getState().startPlayback();
+  metronome.getState().stopPlayback();
+  await metronome.getState().startPlayback();
+  expect([metronome.getState().status, getUseCount(usage)]).toEqual(['playing', 10]);
+});

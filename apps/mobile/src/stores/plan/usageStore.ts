@@ -14,6 +14,11 @@ export interface UseReservation {
   refund: () => void;
 }
 
+/** Returns the reservation of a start that spends no use. */
+export function createFreeReservation(): UseReservation {
+  return { refund: () => undefined };
+}
+
 interface UsageState {
   usage: DailyUsage;
   /** A new object for each refused start. The navigator opens the paywall when it changes. */
@@ -42,6 +47,7 @@ interface Dependencies {
 /** The use gate that all four tools pass before they start. */
 export function createUsageStore({ records, getCurrentDate, isVip }: Dependencies): UsageStore {
   const record = records.open(dailyUsageRecord);
+  const refundableReservations = new Set<UseReservation>();
 
   return createStore((set, get) => {
     function saveUsage(usage: DailyUsage) {
@@ -50,14 +56,15 @@ export function createUsageStore({ records, getCurrentDate, isVip }: Dependencie
     }
 
     function spendUse(feature: Feature): UseReservation {
-      let refundableDate: string | null = get().usage.date;
-      saveUsage(addUses(get().usage, feature, 1));
-      return {
+      const reservation = {
         refund() {
-          if (get().usage.date === refundableDate) saveUsage(addUses(get().usage, feature, -1));
-          refundableDate = null;
+          if (!refundableReservations.delete(reservation)) return;
+          saveUsage(addUses(get().usage, feature, -1));
         },
       };
+      refundableReservations.add(reservation);
+      saveUsage(addUses(get().usage, feature, 1));
+      return reservation;
     }
 
     return {
@@ -66,16 +73,27 @@ export function createUsageStore({ records, getCurrentDate, isVip }: Dependencie
 
       async hydrate() {
         const { value } = await record.load();
-        set({ usage: getUsageAt(value, getCurrentDate()) });
+        set({ usage: value });
+        get().refreshDate();
       },
 
-      refreshDate: () => set({ usage: getUsageAt(get().usage, getCurrentDate()) }),
+      refreshDate() {
+        const previousUsage = get().usage;
+        const usage = getUsageAt(previousUsage, getCurrentDate());
+        if (usage === previousUsage) return;
+
+        refundableReservations.clear();
+        // Counts that stayed in storage would come back with their date.
+        if (Object.values(previousUsage.counts).some((count) => count > 0)) saveUsage(usage);
+        else set({ usage });
+      },
 
       reserveUse(feature) {
-        if (isVip()) return { refund: () => undefined };
-        if (get().hasUsesLeft(feature)) return spendUse(feature);
-        get().requestPaywall(feature);
-        return null;
+        if (!get().hasUsesLeft(feature)) {
+          get().requestPaywall(feature);
+          return null;
+        }
+        return isVip() ? createFreeReservation() : spendUse(feature);
       },
 
       hasUsesLeft(feature) {

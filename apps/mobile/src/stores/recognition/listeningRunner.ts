@@ -89,7 +89,9 @@ export function createListeningRunner(
     await enqueue(() => {
       if (isStopped()) return;
       stopRun();
-      if (isAtLimit) usage.getState().requestPaywall('recognize');
+      const { hasUsesLeft, requestPaywall } = usage.getState();
+      // Midnight or a purchase may have lifted the limit while responses were pending.
+      if (isAtLimit && !hasUsesLeft('recognize')) requestPaywall('recognize');
     });
   }
 

@@ -118,3 +118,12 @@ it('spends one use a request and releases everything, after any sequence of taps
   });
   await fc.assert(property, { numRuns: 40 });
 });
+
+it('opens no paywall if the limit is lifted while a response is pending', async () => {
+  const responses = [respondWithMatch('A', { delayMs: 10_000 })];
+  const app = await launchRecognition({ mode: 'keepListening', responses, spentUseCount: 9 });
+  await app.listenForSeconds(17);
+  await app.purchase.getState().purchasePlan('weekly');
+  await advanceSeconds(5);
+  expect([app.getState().status, app.usage.getState().paywallRequest]).toEqual(['idle', null]);
+});
