@@ -14,7 +14,11 @@ import { createMemoryStorage } from './memoryStorage.ts';
 import { createOfflineAudio } from './offlineAudio.ts';
 
 /** Launches the app without its screens. Pass an earlier launch's `storage` to relaunch. */
-export async function launchStores({ audio = createOfflineAudio(), ...serviceOverrides } = {}) {
+export async function launchStores({
+  audio = createOfflineAudio(),
+  skipsDeferredHydration = false,
+  ...serviceOverrides
+} = {}) {
   const audioPlatform = createSimulatedAudioPlatform(() => audio.context);
   const services = {
     config: { apiUrl: 'https://api.tactwell.invalid' },
@@ -38,6 +42,6 @@ export async function launchStores({ audio = createOfflineAudio(), ...serviceOve
   };
   const stores = createStores(services);
   await hydrateStores(stores, 'hydrate');
-  await hydrateStores(stores, 'hydrateDeferred');
+  if (!skipsDeferredHydration) await hydrateStores(stores, 'hydrateDeferred');
   return { ...services, ...stores, audio };
 }

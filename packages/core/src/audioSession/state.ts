@@ -31,6 +31,10 @@ export function getFocusHolder({
   return suspension?.cause === 'interruption' ? suspension.focusHolder : null;
 }
 
+export function isActiveOrSuspended(state: AudioSessionState, client: AudioClientId): boolean {
+  return [...state.activeClients, ...(state.suspension?.clients ?? [])].includes(client);
+}
+
 export function needsAudioContext({ activeClients }: AudioSessionState): boolean {
   return CONTEXT_CLIENTS.some((client) => activeClients.includes(client));
 }

@@ -57,15 +57,14 @@ export function activateClient(
   client: AudioClientId,
 ): AudioSessionTransition {
   const otherClients = omitClient(state.activeClients, client);
+  // The system may never report the end of an interruption, so any start ends it.
+  const previousSuspension = state.suspension?.cause === 'interruption' ? null : state.suspension;
   if (client === 'recorder') {
-    return {
-      state: { activeClients: [client], suspension: createSuspension(state, 'recording') },
-      clientsToInterrupt: otherClients,
-    };
+    const suspension = createSuspension({ ...state, suspension: previousSuspension }, 'recording');
+    return { state: { activeClients: [client], suspension }, clientsToInterrupt: otherClients };
   }
 
-  // The system may never report the end of an interruption, so a new sound ends it.
-  const suspension = removeFromSuspension(state.suspension, client);
+  const suspension = removeFromSuspension(previousSuspension, client);
   return {
     state: {
       activeClients: [...omitClient(otherClients, 'recorder'), client],

@@ -6,13 +6,7 @@ import {
   randomArbitrary,
   songIdSetArbitrary,
 } from '@test/player/queueArbitraries.ts';
-import {
-  MAX_CONSECUTIVE_FAILURES,
-  moveToNext,
-  moveToPrevious,
-  retainSongs,
-  skipFailedSongs,
-} from './navigation.ts';
+import { moveToNext, moveToPrevious, retainSongs, skipFailedSongs } from './navigation.ts';
 import { changeMode, createQueue, getCurrentSongId } from './queue.ts';
 
 function assertForQueues(check, extraArbitrary = fc.constant(undefined)) {
@@ -146,9 +140,9 @@ describe('skipping failed songs', () => {
     );
   });
 
-  it('gives up on a long queue of them', () => {
+  it('tries every song of a long queue', () => {
     const songIds = Array.from({ length: 500 }, (_, index) => String(index));
     const triedIds = listTriedIds(createQueue(songIds, '0', 'sequential'), 'forward');
-    expect(triedIds).toHaveLength(MAX_CONSECUTIVE_FAILURES);
+    expect(triedIds).toEqual(songIds);
   });
 });

@@ -4,9 +4,6 @@ import type { RandomSource } from './shuffle.ts';
 /** Up to this position, Previous goes back a song. After it, Previous restarts the song. */
 const MAX_GO_BACK_POSITION_MS = 3000;
 
-/** Bounds the search when a whole library is unreachable, such as on a removed memory card. */
-export const MAX_CONSECUTIVE_FAILURES = 100;
-
 export type SkipDirection = 'forward' | 'backward';
 
 type SongPredicate = (songId: string) => boolean;
@@ -41,11 +38,10 @@ export function moveToPrevious(queue: PlaybackQueue, positionMs: number): Playba
 /** Moves past `failedSongIds`, forward if nothing is left behind. Returns null to stop. */
 export function skipFailedSongs(
   queue: PlaybackQueue,
-  failedSongIds: ReadonlySet<string>,
+  failedSongIds: Pick<ReadonlySet<string>, 'has'>,
   direction: SkipDirection,
   random: RandomSource,
 ): PlaybackQueue | null {
-  if (failedSongIds.size >= MAX_CONSECUTIVE_FAILURES) return null;
   const isUntried: SongPredicate = (id) => !failedSongIds.has(id);
 
   if (direction === 'backward') {

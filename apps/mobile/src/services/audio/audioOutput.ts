@@ -12,6 +12,7 @@ export function createAudioOutput(platform: AudioPlatform, getState: () => Audio
   const enqueue = pLimit(1);
   let context: AudioContext | undefined;
   let isContextRunning = false;
+  let resumeCount = 0;
 
   // Created on first use, because opening the app must not open an audio stream.
   function getContext(): AudioContext {
@@ -24,19 +25,22 @@ export function createAudioOutput(platform: AudioPlatform, getState: () => Audio
       await platform.setSessionActive(true);
       if (needsAudioContext(getState())) {
         isContextRunning = true;
+        resumeCount++;
         await getContext().resume();
       }
     });
   }
 
-  /** Releases whatever the current state does not need. A later state change supersedes it. */
+  /** Releases whatever the current state does not need. */
   async function releaseUnused(): Promise<void> {
-    const state = getState();
-    if (needsAudioContext(state)) return;
+    if (needsAudioContext(getState())) return;
+    const resumeCountBeforeDrain = resumeCount;
     if (context?.state === 'running') await waitForAudioTime(context, DRAIN_SECONDS);
 
     await enqueue(async () => {
-      if (getState() !== state) return;
+      const state = getState();
+      // A client that started meanwhile gets a drain and a release of its own.
+      if (needsAudioContext(state) || resumeCount !== resumeCountBeforeDrain) return;
       if (isContextRunning) {
         isContextRunning = false;
         await context?.suspend();

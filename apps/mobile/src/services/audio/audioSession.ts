@@ -4,6 +4,7 @@ import {
   deactivateClient,
   getFocusHolder,
   IDLE_AUDIO_SESSION,
+  isActiveOrSuspended,
   needsScreenAwake,
   type AudioClientId,
   type AudioSessionTransition,
@@ -32,8 +33,8 @@ export interface AudioClient {
    * deactivated meanwhile, and rejects if the platform refuses.
    */
   activate(): Promise<boolean>;
-  /** Call when the client stops by itself or by a press. */
-  deactivate(): void;
+  /** Call when the client stops by itself or by a press. `stop` resolves once it is silent. */
+  deactivate(stop?: Promise<void>): void;
   setNotificationText(text: NotificationText): void;
 }
 
@@ -58,7 +59,15 @@ export function createAudioSession(platform: AudioPlatform): AudioSession {
   const output = createAudioOutput(platform, () => state);
   const notification = createNotificationUpdater(platform, () => state);
 
-  /** Resolves when the interrupted clients have stopped. */
+  async function interruptClient(id: AudioClientId): Promise<void> {
+    await handlersByClient.get(id)?.onInterrupt();
+  }
+
+  function addPendingStop(stop: Promise<void>): void {
+    pendingStops = Promise.allSettled([pendingStops, stop]).then(() => undefined);
+  }
+
+  /** Resolves when every client that is stopping has stopped. */
   async function applyTransition(transition: AudioSessionTransition): Promise<void> {
     const { clientsToInterrupt = [], clientsToResume = [] } = transition;
     const previousState = state;
@@ -67,19 +76,19 @@ export function createAudioSession(platform: AudioPlatform): AudioSession {
     if (getFocusHolder(previousState) === 'platform' && getFocusHolder(state) !== 'platform') {
       platform.setFocusHeld(false);
     }
-    if (getFocusHolder(previousState) === 'player' && getFocusHolder(state) === 'platform') {
-      platform.setFocusHeld(true);
-    }
     if (needsScreenAwake(previousState) !== needsScreenAwake(state)) {
       platform.setScreenAwake(needsScreenAwake(state));
     }
 
-    if (clientsToInterrupt.length > 0) {
-      const stops = clientsToInterrupt.map(async (id) => handlersByClient.get(id)?.onInterrupt());
-      pendingStops = Promise.allSettled([pendingStops, ...stops]).then(() => undefined);
-      await pendingStops;
-    }
+    for (const id of clientsToInterrupt) addPendingStop(interruptClient(id));
+    // A resuming client is active from now, so that an event during the stops reaches it too.
     for (const id of clientsToResume) handlersByClient.get(id)?.onResume?.();
+    await pendingStops;
+
+    // Not earlier: a play command in flight would take focus back, which looks like a call.
+    if (getFocusHolder(previousState) === 'player' && getFocusHolder(state) === 'platform') {
+      platform.setFocusHeld(true);
+    }
     notification.update();
   }
 
@@ -93,7 +102,7 @@ export function createAudioSession(platform: AudioPlatform): AudioSession {
     activationCount++;
     try {
       await applyTransition(activateClient(state, id));
-      // A client that an earlier transition interrupted may still be stopping.
+      // A later transition may have interrupted another client meanwhile.
       await pendingStops;
       if (!state.activeClients.includes(id)) return false;
 
@@ -102,9 +111,14 @@ export function createAudioSession(platform: AudioPlatform): AudioSession {
       await (id === 'recorder' ? output.releaseUnused() : output.acquire());
       return state.activeClients.includes(id);
     } catch (error) {
-      applyAndRelease(deactivateClient(state, id));
+      deactivate(id);
       throw error;
     }
+  }
+
+  function deactivate(id: AudioClientId, stop?: Promise<void>): void {
+    if (stop) addPendingStop(stop);
+    if (isActiveOrSuspended(state, id)) applyAndRelease(deactivateClient(state, id));
   }
 
   function handleEvent(event: AudioSystemEvent, source: FocusHolder): void {
@@ -123,7 +137,7 @@ export function createAudioSession(platform: AudioPlatform): AudioSession {
       handlersByClient.set(id, handlers);
       return {
         activate: () => activate(id),
-        deactivate: () => applyAndRelease(deactivateClient(state, id)),
+        deactivate: (stop) => deactivate(id, stop),
         setNotificationText: (text) => notification.setText(id, text),
       };
     },

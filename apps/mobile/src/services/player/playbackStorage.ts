@@ -24,13 +24,16 @@ export function createPlaybackStorage(records: Records) {
   const queueList = openSongIdList(records, 'queue');
   const shuffleOrderList = openSongIdList(records, 'shuffleOrder');
   const enqueue = pLimit(1);
+  let queuedSongIds: string[] | undefined;
   let savedPositionMs = 0;
   let wasCursorSaved = true;
 
   async function saveCursor({ queue, positionMs }: Playback): Promise<void> {
     savedPositionMs = positionMs;
     const songId = getCurrentSongId(queue);
-    wasCursorSaved = await cursorRecord.save({ songId, positionMs, mode: queue.mode });
+    // A negative position from the phone's player would make the record read as damaged.
+    const cursor = { songId, positionMs: Math.max(positionMs, 0), mode: queue.mode };
+    wasCursorSaved = await cursorRecord.save(cursor);
   }
 
   return {
@@ -51,14 +54,22 @@ export function createPlaybackStorage(records: Records) {
     },
 
     savePlayback(playback: Playback): void {
-      const { songIds, playOrder, mode } = playback.queue;
+      const { playOrder, mode } = playback.queue;
       const cursorSave = saveCursor(playback);
       void enqueue(async () => {
         // Waiting for storage keeps the encoding of a long queue out of the tap's own task.
         await cursorSave;
-        await queueList.save(songIds);
+        if (queuedSongIds) await queueList.save(queuedSongIds);
         await shuffleOrderList.save(mode === 'shuffle' ? playOrder : []);
       });
+    },
+
+    /**
+     * Sets the queue that `savePlayback` stores. Songs that leave the library are dropped on load
+     * instead, so that those whose records are unreadable for one launch stay queued.
+     */
+    setQueuedSongIds(songIds: string[]): void {
+      queuedSongIds = songIds;
     },
 
     /** Throttles `saveCursor`. After a failure it stops, so that the error is not repeated. */

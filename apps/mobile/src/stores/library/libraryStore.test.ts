@@ -73,6 +73,6 @@ it('retries a failed file deletion at the next launch', async () => {
 
 it('remembers that a song is unavailable', async () => {
   const { app, song } = await launchWithImportedSong();
-  await app.library.getState().setSongAvailable(song.id, false);
+  await app.library.getState().setSongsAvailable([song.id], false);
   expect(getSongs(await launchStores({ storage: app.storage }))[0].isAvailable).toBe(false);
 });

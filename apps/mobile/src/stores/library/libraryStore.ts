@@ -1,4 +1,3 @@
-import { removeById } from '@tactwell/core/collections';
 import {
   addToIndex,
   songSortRecord,
@@ -32,7 +31,7 @@ interface LibraryActions {
   renameSong: (id: string, tags: SongTags) => Promise<boolean>;
   /** Deletes an imported song's files too. A scanned song is only unlinked. */
   deleteSong: (id: string) => Promise<boolean>;
-  setSongAvailable: (id: string, isAvailable: boolean) => Promise<void>;
+  setSongsAvailable: (ids: readonly string[], isAvailable: boolean) => Promise<void>;
   getPlaybackUri: (song: Song) => Promise<string>;
   getArtworkUri: (song: Song) => Promise<string | undefined>;
 }
@@ -52,7 +51,8 @@ export function createLibraryStore(
   let index: SongIndex = [];
   let publishedIndex = index;
   songList.subscribe(({ added, removed }) => {
-    for (const { id } of removed) index = removeById(index, id);
+    const removedSongs = new Set(removed);
+    if (removedSongs.size > 0) index = index.filter(({ song }) => !removedSongs.has(song));
     index = addToIndex(index, added);
   });
 
@@ -93,9 +93,12 @@ export function createLibraryStore(
         return (await songDirectories.runTransaction(id, removeSong)) ?? false;
       },
 
-      async setSongAvailable(id, isAvailable) {
-        if (get().songsById.get(id)?.isAvailable === isAvailable) return;
-        await songList.update([id], { isAvailable }).finally(publishSongs);
+      async setSongsAvailable(ids, isAvailable) {
+        const changedIds = ids.filter(
+          (id) => get().songsById.get(id)?.isAvailable === !isAvailable,
+        );
+        if (changedIds.length === 0) return;
+        await songList.update(changedIds, { isAvailable }).finally(publishSongs);
       },
 
       getPlaybackUri: (song) => fileStorage.resolveUri(song.fileUri),

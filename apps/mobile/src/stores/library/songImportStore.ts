@@ -43,6 +43,7 @@ export function createSongImportStore(
 
   /** Resolves with null if the file was imported. */
   async function importFile(file: PickedFile): Promise<SkipReason | null> {
+    await library.getState().hydrateDeferred();
     const songId = createId();
     const result = await songDirectories.runTransaction(songId, async () => {
       const { sortedSongs: existingSongs, addSongs } = library.getState();

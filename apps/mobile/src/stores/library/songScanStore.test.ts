@@ -81,3 +81,11 @@ it.each([
   const { storage } = await launchAndScan(assets);
   expect(getSongs(await launchStores({ storage }))).toHaveLength(songCount);
 });
+
+it('adds no duplicate if it starts before the library has loaded', async () => {
+  const app = await launchStores();
+  await scanAssets(app, [ASSET_A]);
+  const relaunched = await launchStores({ storage: app.storage, skipsDeferredHydration: true });
+  await scanAssets(relaunched, [ASSET_A, ASSET_B]);
+  expect(getTitles(relaunched)).toEqual(['A', 'B']);
+});

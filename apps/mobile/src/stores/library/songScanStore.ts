@@ -36,6 +36,7 @@ export function createSongScanStore(
 
   async function addNewAssets() {
     const { assets, restrictedCount } = await mediaLibrary.listAssets();
+    await library.getState().hydrateDeferred();
     const { sortedSongs, addSongs } = library.getState();
     const newAssets = findNewAssets(assets, sortedSongs);
     if (await addSongs(generateSongs(newAssets))) {

@@ -5,25 +5,30 @@ import type { UseReservation } from '../plan/usageStore';
 /** The search for a song that plays. It lasts until one sounds or playback stops. */
 export interface PlaybackAttempt {
   direction: SkipDirection;
-  failedSongs: readonly Song[];
-  /** The use that a tap spent, which is refunded if no song sounds. */
-  reservation?: UseReservation;
+  failedSongsById: Map<string, Song>;
+  /** The uses of the taps since a song last sounded. They are refunded if none does. */
+  reservations: UseReservation[];
 }
 
-export const NEW_ATTEMPT: PlaybackAttempt = { direction: 'forward', failedSongs: [] };
+export function createAttempt(
+  direction: SkipDirection = 'forward',
+  reservations: UseReservation[] = [],
+): PlaybackAttempt {
+  return { direction, failedSongsById: new Map(), reservations };
+}
 
 export type AttemptOutcome = 'played' | 'stopped';
 
 /** Returns the one message for all of an attempt's failed songs, or null if none failed. */
 export function getFailureMessage(
-  { failedSongs }: PlaybackAttempt,
+  { failedSongsById }: PlaybackAttempt,
   outcome: AttemptOutcome,
 ): string | null {
-  const [firstSong] = failedSongs;
+  const [firstSong] = failedSongsById.values();
   if (!firstSong) return null;
 
   const verb = outcome === 'played' ? 'Skipped' : 'Couldn’t play';
-  return failedSongs.length === 1
+  return failedSongsById.size === 1
     ? `${verb} “${firstSong.title}”. Its file is unavailable.`
-    : `${verb} ${failedSongs.length} songs. Their files are unavailable.`;
+    : `${verb} ${failedSongsById.size} songs. Their files are unavailable.`;
 }

@@ -1,17 +1,13 @@
 import type { Song } from '@tactwell/core/library';
-import { skipFailedSongs, type PlaybackQueue } from '@tactwell/core/playback';
+import { skipFailedSongs, type PlaybackQueue, type SkipDirection } from '@tactwell/core/playback';
 import { AUDIO_START_ERROR_MESSAGE } from '@/services/audio/audioSession';
 import { logFailure } from '@/services/logging';
 import type { PlaybackStorage } from '@/services/player/playbackStorage';
 import { createPlayerEngine } from '@/services/player/playerEngine';
 import type { LibraryStore } from '../library/libraryStore';
+import type { UseReservation } from '../plan/usageStore';
 import type { StoreDependencies } from '../StoreDependencies';
-import {
-  getFailureMessage,
-  NEW_ATTEMPT,
-  type AttemptOutcome,
-  type PlaybackAttempt,
-} from './playbackAttempt';
+import { createAttempt, getFailureMessage, type AttemptOutcome } from './playbackAttempt';
 import { createTrack, getPlaybackTarget } from './playbackTarget';
 import { getQueueState, type PlayerState } from './playerState';
 
@@ -25,7 +21,7 @@ interface Dependencies extends StoreDependencies {
 /** Applies the player store's changes to the engine, the audio session and storage, and back. */
 export function createPlaybackController(dependencies: Dependencies) {
   const { services, audioSession, toast, library, storage, get, set } = dependencies;
-  let attempt = NEW_ATTEMPT;
+  let attempt = createAttempt();
   let lastPlayedSong: Song | undefined;
 
   const audioClient = audioSession.registerClient('player', {
@@ -41,15 +37,22 @@ export function createPlaybackController(dependencies: Dependencies) {
     onError: handleError,
   });
 
-  function beginAttempt(options: Partial<PlaybackAttempt>) {
-    attempt = { ...NEW_ATTEMPT, reservation: attempt.reservation, ...options };
+  /** Runs once for each attempt, because every change republishes the whole library. */
+  function markFailedSongs() {
+    void library.getState().setSongsAvailable([...attempt.failedSongsById.keys()], false);
+  }
+
+  function beginAttempt(direction: SkipDirection, reservation?: UseReservation) {
+    markFailedSongs();
+    attempt = createAttempt(direction, attempt.reservations.concat(reservation ?? []));
   }
 
   function endAttempt(outcome: AttemptOutcome) {
-    if (outcome === 'stopped') attempt.reservation?.refund();
+    if (outcome === 'stopped') for (const reservation of attempt.reservations) reservation.refund();
+    markFailedSongs();
     const message = getFailureMessage(attempt, outcome);
     if (message !== null) toast.getState().showError(message);
-    attempt = NEW_ATTEMPT;
+    attempt = createAttempt();
   }
 
   function saveQueue(queue: PlaybackQueue, positionMs: number) {
@@ -96,15 +99,13 @@ export function createPlaybackController(dependencies: Dependencies) {
 
   function pausePlayback() {
     // iOS refuses to deactivate the session while the player still runs.
-    void pauseEngine().then(() => {
-      if (!get().isPlaying) audioClient.deactivate();
-    });
+    audioClient.deactivate(pauseEngine());
   }
 
   function handleProgress(song: Song, positionMs: number) {
     endAttempt('played');
     // Once for each song, so that a failing save is not repeated on every progress event.
-    if (song !== lastPlayedSong) void library.getState().setSongAvailable(song.id, true);
+    if (song !== lastPlayedSong) void library.getState().setSongsAvailable([song.id], true);
     lastPlayedSong = song;
     set({ positionMs });
     storage.saveProgress(get());
@@ -117,11 +118,9 @@ export function createPlaybackController(dependencies: Dependencies) {
   }
 
   function handleSongFailure(song: Song) {
-    attempt = { ...attempt, failedSongs: [...attempt.failedSongs, song] };
-    void library.getState().setSongAvailable(song.id, false);
-
-    const failedSongIds = new Set(attempt.failedSongs.map(({ id }) => id));
-    const queue = skipFailedSongs(get().queue, failedSongIds, attempt.direction, Math.random);
+    const { failedSongsById, direction } = attempt;
+    failedSongsById.set(song.id, song);
+    const queue = skipFailedSongs(get().queue, failedSongsById, direction, Math.random);
     if (queue) changeSong(queue);
     else stopPlayback();
   }

@@ -1,5 +1,5 @@
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { launchPlaying } from '@test/player/launchPlayer.ts';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { launchPlayer, launchPlaying } from '@test/player/launchPlayer.ts';
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
@@ -69,4 +69,35 @@ it('shows one toast for all missing files', async () => {
   app.setMissingFiles('ABC');
   await app.playerActions.playSong('A');
   expect(messages).toEqual(['Couldn’t play 3 songs. Their files are unavailable.']);
+});
+
+it('spends no use on two quick taps if nothing plays', async () => {
+  const app = await launchPlayer();
+  app.setMissingFiles('ABC');
+  app.getState().playSong('A');
+  await app.playerActions.playSong('B');
+  expect(app.getUseCount()).toBe(0);
+});
+
+describe('with 300 missing files in a row', () => {
+  async function playThroughMissingFiles() {
+    const missingIds = Array.from({ length: 300 }, (_, index) => `A${index}`);
+    const app = await launchPlayer([...missingIds, 'B']);
+    const handleLibraryChange = vi.fn();
+    app.library.subscribe(handleLibraryChange);
+    app.setMissingFiles(missingIds);
+    await app.playerActions.playSong('A0');
+    return { app, missingIds, handleLibraryChange };
+  }
+
+  it('plays the song after them', async () => {
+    const { app } = await playThroughMissingFiles();
+    expect(app.getAudibleId()).toBe('B');
+  });
+
+  it('marks them all in one change of the library', async () => {
+    const { app, missingIds, handleLibraryChange } = await playThroughMissingFiles();
+    expect(listUnavailableIds(app)).toEqual(missingIds);
+    expect(handleLibraryChange).toHaveBeenCalledOnce();
+  });
 });

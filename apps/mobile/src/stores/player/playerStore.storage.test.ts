@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { SONGS_PER_CHUNK } from '@tactwell/core/library';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { launchPlayer, launchPlaying } from '@test/player/launchPlayer.ts';
 
@@ -67,4 +68,27 @@ it('reports a failing progress save once', async () => {
   app.storage.failsWrites = true;
   for (const positionMs of [10_000, 20_000]) await app.elementActions.advanceTo(positionMs);
   expect(handleToast).toHaveBeenCalledOnce();
+});
+
+it.each(['songs/0', 'songs/1'])(
+  'keeps the queue through a launch that cannot read %s',
+  async (unreadableKey) => {
+    const songIds = Array.from({ length: SONGS_PER_CHUNK + 1 }, (_, index) => `A${index}`);
+    const app = await launchPlayer(songIds);
+    await app.playerActions.playSong('A0');
+
+    const { getItem } = app.storage;
+    app.storage.getItem = (key) =>
+      key === unreadableKey ? Promise.reject(new Error('Database locked')) : getItem(key);
+    await (await app.relaunch()).platformActions.pressNext();
+    app.storage.getItem = getItem;
+    expect((await app.relaunch()).getState().queue.songIds).toEqual(songIds);
+  },
+);
+
+it('restores a song that was paused at a negative position', async () => {
+  const app = await launchPlaying('A');
+  app.songPlayer.element.currentTime = -0.02;
+  await app.playerActions.pausePlayback();
+  expect((await app.relaunch()).getState()).toMatchObject({ currentSongId: 'A', positionMs: 0 });
 });

@@ -39,22 +39,25 @@ export function createPlayerStore(
       if (!reservation) return;
 
       const songIds = library.getState().sortedSongs.map(({ id }) => id);
-      controller.beginAttempt({ reservation });
+      storage.setQueuedSongIds(songIds);
+      controller.beginAttempt('forward', reservation);
       controller.changeSong(createQueue(songIds, songId, get().queue.mode, Math.random));
       controller.resumePlayback();
     }
 
     function skipToNext() {
-      const { nextQueue } = get();
-      controller.beginAttempt({ direction: 'forward' });
+      const { currentSongId, nextQueue } = get();
+      if (currentSongId === null) return;
+      controller.beginAttempt('forward');
       if (nextQueue) controller.changeSong(nextQueue);
       else controller.stopPlayback();
     }
 
     function skipToPrevious() {
+      if (get().currentSongId === null) return;
       // The rule needs the player's exact position, which the stored one trails.
       void controller.requestSync().then(() => {
-        controller.beginAttempt({ direction: 'backward' });
+        controller.beginAttempt('backward');
         controller.changeSong(moveToPrevious(get().queue, get().positionMs));
       });
     }

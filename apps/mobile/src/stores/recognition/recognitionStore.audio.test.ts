@@ -98,3 +98,22 @@ it('releases the audio session without waiting for the response', async () => {
     isFocusHeld: false,
   });
 });
+
+it('resumes no song if the headphones are unplugged while the recorder stops', async () => {
+  const app = await launchWithSongPlaying();
+  app.recorder.latencyMs = 500;
+  await app.listenForSeconds(3);
+  void app.metronome.getState().startPlayback();
+  app.audioPlatform.raiseEvent({ type: 'headphonesDisconnected' });
+  await advanceSeconds(1);
+  expect(app.isSongAudible()).toBe(false);
+});
+
+it('forgets an interruption whose end was never reported', async () => {
+  const app = await launchWithSongPlaying();
+  app.mixer.getState().changeChannel('rain', { isOn: true });
+  await app.mixer.getState().startPlayback();
+  app.audioPlatform.raiseEvent({ type: 'interruptionBegan' });
+  await app.listenForSeconds(3);
+  expect(app.audioPlatform.state.getState().notification).toBeNull();
+});
