@@ -18,6 +18,7 @@ NativeModules.ReactNativeFs = {
   getConstants: () => ({
     CachesDirectoryPath: '/app/Caches',
     DocumentDirectoryPath: '/app/Documents',
+    LibraryDirectoryPath: '/app/Library',
     TemporaryDirectoryPath: '/app/tmp',
   }),
   exists: async (path) => findPaths(path).length > 0,
