@@ -5,6 +5,7 @@ import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 export const SAMPLE_RATE = 48_000;
 
 export const audioSystem = { isSessionActive: false, isFocusHeld: false, notification: null };
+export const sessionOptions = { category: 'playback', mode: 'default', notifiesOthers: true };
 
 let hasShownNotification = false;
 const subscriptions = [];
@@ -12,6 +13,9 @@ const subscriptions = [];
 NativeModules.AudioAPIModule = {
   install: () => true,
   getDevicePreferredSampleRate: () => SAMPLE_RATE,
+  setAudioSessionOptions(category, mode, _options, _allowsHaptics, notifiesOthers) {
+    Object.assign(sessionOptions, { category, mode, notifiesOthers });
+  },
   async setAudioSessionActivity(isActive) {
     audioSystem.isSessionActive = isActive;
   },

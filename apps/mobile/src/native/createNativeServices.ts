@@ -1,7 +1,8 @@
 import { storeBilling } from '@tactwell/store-billing';
 import { getVersion } from 'react-native-device-info';
 import type { Services } from '@/services/Services';
-import { audioPlatform } from './audio/audioPlatform';
+import { createAccountServices } from './account/createAccountServices';
+import { createAudioPlatform } from './audio/audioPlatform';
 import { buildConfig } from './buildConfig';
 import { createId } from './createId';
 import { createStorage } from './createStorage';
@@ -11,13 +12,12 @@ import { resolveAudioAsset } from './mixer/resolveAudioAsset';
 import { permissions } from './permissions';
 import { createNativeSongPlayer } from './player/nativeSongPlayer';
 import { createRecognitionServices } from './recognition/createRecognitionServices';
-import { createAccountServices } from './account/createAccountServices';
 
 export function createNativeServices(): Services {
   return {
     config: { ...buildConfig, version: getVersion() },
     storage: createStorage(),
-    audioPlatform,
+    audioPlatform: createAudioPlatform(),
     songPlayer: createNativeSongPlayer(),
     billing: storeBilling,
     permissions,
