@@ -9,6 +9,7 @@ import type { Overlay } from '@/stores/overlayStore';
 import { durationsMs } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 import { OVERLAY_TITLE_ID, OverlayContext } from './OverlayContext';
+import { useInitialKeyboard } from './useInitialKeyboard';
 
 function useKeyboardInset(): number {
   const { keyboardShown, keyboardHeight } = useKeyboard();
@@ -27,6 +28,7 @@ export function OverlayModal({ overlay, children }: PropsWithChildren<{ overlay:
   const keyboardInset = useKeyboardInset();
   const { top } = useSafeAreaInsets();
   const progress = useSharedValue(0);
+  useInitialKeyboard();
 
   useEffect(() => {
     const duration = isClosing ? durationsMs.overlayOut : durationsMs.overlayIn;
