@@ -1,13 +1,14 @@
-import { afterEach, beforeEach, describe, expect, test } from '@jest/globals';
+import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
+import { findOnsetTimes } from '../support/onsets.ts';
 import { getStoredValues } from './fakes/asyncStorage';
-import { audioSystem, emitAudioEvent, SAMPLE_RATE } from './fakes/audioApiModule';
+import { audioSystem, emitAudioEvent, SAMPLE_RATE, sessionOptions } from './fakes/audioApiModule';
 import { audioEngine } from './fakes/audioEngine';
+import { backupExcludedPaths } from './fakes/fileSystem';
 import { emitHeadphonesDisconnected } from './fakes/headphones';
 import { keepAwake } from './fakes/keepAwake';
 import { mountApp, pressButton, runAndSettle } from './support/app';
-import { findOnsetTimes } from './support/findOnsetTimes';
 
 const DEFAULT_BPM = 120;
 const IDLE_AUDIO_SYSTEM = { isSessionActive: false, isFocusHeld: false, notification: null };
@@ -31,6 +32,22 @@ beforeEach(mountApp);
 
 test("launching leaves other apps' audio alone", () => {
   expect(audioSystem).toEqual(IDLE_AUDIO_SYSTEM);
+});
+
+test("deactivating the iOS audio session does not restart another app's music", () => {
+  expect(sessionOptions).toEqual({ category: 'playback', mode: 'default', notifiesOthers: false });
+});
+
+test("only iOS excludes the database's directory from backups", () => {
+  expect(backupExcludedPaths.has('/app/Library/Application Support')).toBe(Platform.OS === 'ios');
+});
+
+test("only Android focuses a dialog's input again once the modal is shown", async () => {
+  const focusTextInput = jest.spyOn(TextInput.State, 'focusTextInput');
+  await pressButton('Save preset');
+  await pressButton('Cancel');
+
+  expect(focusTextInput).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
 test('a saved preset reaches native storage with a UUID', async () => {
@@ -60,7 +77,7 @@ describe('a started metronome', () => {
   test("has a click on every beat, at the device's sample rate", () => {
     const [{ buffer }] = getPlayingLoops();
     const beatSeconds = 60 / DEFAULT_BPM;
-    const onsetTimes = findOnsetTimes(buffer);
+    const onsetTimes = findOnsetTimes(buffer.getChannelData(0), buffer.sampleRate);
 
     expect(buffer.sampleRate).toBe(SAMPLE_RATE);
     expect(onsetTimes).toHaveLength(buffer.duration / beatSeconds);

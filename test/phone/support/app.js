@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 
 const SETTLE_TIME_MS = 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
 const LAYOUT = { x: 0, y: 0, width: 390, height: 640 };
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
@@ -23,16 +24,27 @@ function emitLayoutEvents() {
   for (const view of views) fireEvent(view, 'layout', { nativeEvent: { layout: LAYOUT } });
 }
 
-/** Mounts the component that the native projects request. Its stores outlive each mount. */
+/** Mounts the component that the native projects request. */
 export async function mountApp() {
+  // The stores outlive each mount, and a new day resets their use counts.
+  jest.setSystemTime(Date.now() + DAY_MS);
   const [, getComponent] = registerComponent.mock.calls.find(([name]) => name === 'Tactwell');
   render(createElement(getComponent()));
   await runAndSettle();
   await runAndSettle(emitLayoutEvents);
 }
 
-/** Presses the last match, because an open dialog renders after the screen that it covers. */
-export async function pressButton(name) {
-  await userEvent.press(screen.getAllByRole('button', { name }).at(-1));
+async function pressElement(element) {
+  await userEvent.press(element);
   await runAndSettle();
+  await runAndSettle(emitLayoutEvents);
+}
+
+/** Presses the last match, because an open dialog renders after the screen that it covers. */
+export function pressButton(name) {
+  return pressElement(screen.getAllByRole('button', { name }).at(-1));
+}
+
+export function selectTab(name) {
+  return pressElement(screen.getByRole(/^(tab|button)$/, { name }));
 }

@@ -1,0 +1,3 @@
+import { AppState } from 'react-native';
+
+AppState.currentState = 'active';
