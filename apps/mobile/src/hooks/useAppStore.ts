@@ -4,17 +4,12 @@ import type { Stores } from '@/stores/createStores';
 
 export const StoresContext = createContext<Stores | null>(null);
 
-/** Returns the stores without subscribing: for actions, and for state read in event handlers. */
-export function useStores(): Stores {
-  const stores = use(StoresContext);
-  if (!stores) throw new Error('useStores was called outside StoresContext');
-  return stores;
-}
-
-/** Subscribes to one store. `selector` must return a primitive or a stored reference. */
+/** Selects a store's state or action. `selector` must return a primitive or a stored reference. */
 export function useAppStore<Name extends keyof Stores, Selection>(
   name: Name,
   selector: (state: ExtractState<Stores[Name]>) => Selection,
 ): Selection {
-  return useStore(useStores()[name], selector);
+  const stores = use(StoresContext);
+  if (!stores) throw new Error('useAppStore was called outside StoresContext');
+  return useStore(stores[name], selector);
 }

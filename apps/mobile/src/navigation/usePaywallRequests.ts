@@ -1,19 +1,17 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useStores } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 
 /** Opens the paywall whenever the use gate refuses a start. */
 export function usePaywallRequests(): void {
   const navigation = useAppNavigation();
-  const { usage } = useStores();
+  const request = useAppStore('usage', (state) => state.paywallRequest);
+  // The store outlives the component tree, so it can hold an old request on mount.
+  const handledRequest = useRef(request);
 
-  useEffect(
-    () =>
-      usage.subscribe(({ paywallRequest }, previousState) => {
-        if (paywallRequest && paywallRequest !== previousState.paywallRequest) {
-          navigation.navigate('Paywall', { limitedFeature: paywallRequest.feature });
-        }
-      }),
-    [navigation, usage],
-  );
+  useEffect(() => {
+    if (!request || request === handledRequest.current) return;
+    handledRequest.current = request;
+    navigation.navigate('Paywall', { limitedFeature: request.feature });
+  }, [navigation, request]);
 }

@@ -5,24 +5,23 @@ import User from 'lucide-react-native/icons/user';
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { CardSection } from '@/components/ui/CardSection';
 import { ListRow } from '@/components/ui/ListRow';
-import { useStores } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 import { PROVIDER_NAMES } from './providerNames';
 
 export function SignedInSection({ account }: { account: Account }) {
-  const stores = useStores();
-  const { signOut, deleteAccount } = stores.account.getState();
+  const signOut = useAppStore('account', (state) => state.signOut);
+  const deleteAccount = useAppStore('account', (state) => state.deleteAccount);
+  const openOverlay = useAppStore('overlay', (state) => state.openOverlay);
 
   function handleDelete() {
-    stores.overlay
-      .getState()
-      .openOverlay(
-        <ConfirmDialog
-          title="Delete account?"
-          message="Your account will be deleted for good. Everything on this phone stays, and a VIP subscription continues until you cancel it in the store."
-          confirmLabel="Delete"
-          onConfirm={deleteAccount}
-        />,
-      );
+    openOverlay(
+      <ConfirmDialog
+        title="Delete account?"
+        message="Your account will be deleted for good. Everything on this phone stays, and a VIP subscription continues until you cancel it in the store."
+        confirmLabel="Delete"
+        onConfirm={deleteAccount}
+      />,
+    );
   }
 
   return (

@@ -2,13 +2,14 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import { ActivityIndicator } from 'react-native';
 import { CardSection } from '@/components/ui/CardSection';
 import { ListRow } from '@/components/ui/ListRow';
-import { useAppStore, useStores } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useTheme } from '@/theme/useTheme';
 import { PROVIDER_NAMES } from './providerNames';
 
 export function SignedOutSection() {
   const { colors } = useTheme();
-  const { signInMethods, signIn } = useStores().account.getState();
+  const signInMethods = useAppStore('account', (state) => state.signInMethods);
+  const signIn = useAppStore('account', (state) => state.signIn);
   const pendingProvider = useAppStore('account', (state) => state.pendingProvider);
   if (signInMethods.length === 0) return null;
 

@@ -4,7 +4,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { TrackSummary } from '@/components/ui/TrackSummary';
-import { useAppStore, useStores } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 import { radii, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 import { SongSheet } from './SongSheet';
@@ -19,7 +19,8 @@ function getTitleColor({ isAvailable }: Song, isCurrent: boolean) {
 
 export function SongRow({ song }: { song: Song }) {
   const styles = useStyles();
-  const { player, overlay } = useStores();
+  const playSong = useAppStore('player', (state) => state.playSong);
+  const openOverlay = useAppStore('overlay', (state) => state.openOverlay);
   const isCurrent = useAppStore('player', (state) => state.currentSongId === song.id);
   const isPlaying = useAppStore('player', (state) => isCurrent && state.isPlaying);
   const artworkUri = useSongArtwork(song);
@@ -29,7 +30,7 @@ export function SongRow({ song }: { song: Song }) {
   if (isCurrent) labelParts.push(isPlaying ? 'playing' : 'paused');
 
   function openSheet() {
-    overlay.getState().openOverlay(<SongSheet song={song} />);
+    openOverlay(<SongSheet song={song} />);
   }
 
   return (
@@ -38,7 +39,7 @@ export function SongRow({ song }: { song: Song }) {
       aria-label={labelParts.join(', ')}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={openSheet}
-      onPress={() => player.getState().playSong(song.id)}
+      onPress={() => playSong(song.id)}
       onLongPress={openSheet}
       style={[styles.row, isCurrent && styles.current]}
     >

@@ -2,8 +2,9 @@ import { clampBpm, MAX_BPM, MIN_BPM } from '@tactwell/core/metronome';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { IconButton } from '@/components/ui/IconButton';
-import { useAppStore, useStores } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 
 const REPEAT_DELAY_MS = 400;
 const REPEAT_INTERVAL_MS = 100;
@@ -21,21 +22,19 @@ interface TempoStepButtonProps {
 /** Changes the tempo by 1 BPM on a press, and repeatedly while it is held. */
 export function TempoStepButton({ direction, size }: TempoStepButtonProps) {
   const { icon, label, bpmStep, bpmLimit } = DIRECTIONS[direction];
-  const { metronome } = useStores();
-  const isAtLimit = useAppStore('metronome', (state) => state.settings.bpm === bpmLimit);
+  const bpm = useAppStore('metronome', (state) => state.settings.bpm);
+  const changeSettings = useAppStore('metronome', (state) => state.changeSettings);
+  const adjustSettings = useAppStore('metronome', (state) => state.adjustSettings);
+  const commitSettings = useAppStore('metronome', (state) => state.commitSettings);
   const repeatTimer = useRef<ReturnType<typeof setInterval>>(undefined);
+  const nextBpm = clampBpm(bpm + bpmStep);
 
   useEffect(() => () => clearInterval(repeatTimer.current), []);
 
-  function getNextBpm() {
-    return clampBpm(metronome.getState().settings.bpm + bpmStep);
-  }
-
-  function repeatStep() {
-    const bpm = getNextBpm();
-    metronome.getState().adjustSettings({ bpm });
-    if (bpm === bpmLimit) stopRepeating();
-  }
+  const repeatStep = useLatestCallback(() => {
+    adjustSettings({ bpm: nextBpm });
+    if (nextBpm === bpmLimit) stopRepeating();
+  });
 
   function startRepeating() {
     repeatTimer.current = setInterval(repeatStep, REPEAT_INTERVAL_MS);
@@ -44,7 +43,7 @@ export function TempoStepButton({ direction, size }: TempoStepButtonProps) {
 
   function stopRepeating() {
     clearInterval(repeatTimer.current);
-    metronome.getState().commitSettings();
+    commitSettings();
   }
 
   return (
@@ -53,9 +52,9 @@ export function TempoStepButton({ direction, size }: TempoStepButtonProps) {
       aria-label={label}
       size={size}
       backgroundColor="containerOnSurface"
-      disabled={isAtLimit}
+      disabled={bpm === bpmLimit}
       delayLongPress={REPEAT_DELAY_MS}
-      onPress={() => metronome.getState().changeSettings({ bpm: getNextBpm() })}
+      onPress={() => changeSettings({ bpm: nextBpm })}
       onLongPress={startRepeating}
       onPressOut={stopRepeating}
     />

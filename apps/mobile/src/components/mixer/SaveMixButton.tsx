@@ -2,21 +2,28 @@ import { listLayers, MAX_MIX_NAME_LENGTH } from '@tactwell/core/mixer';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { NameDialog } from '@/components/overlay/NameDialog';
 import { Button } from '@/components/ui/Button';
-import { useStores } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 
 export function SaveMixButton() {
-  const { mixer, savedMixes, overlay, toast } = useStores();
+  const channels = useAppStore('mixer', (state) => state.channels);
+  const saveMix = useAppStore('savedMixes', (state) => state.saveMix);
+  const openOverlay = useAppStore('overlay', (state) => state.openOverlay);
+  const showError = useAppStore('toast', (state) => state.showError);
 
   function handlePress() {
-    const layers = listLayers(mixer.getState().channels);
+    const layers = listLayers(channels);
     if (layers.length === 0) {
-      toast.getState().showError('Turn on at least one sound to save a mix');
+      showError('Turn on at least one sound to save a mix');
       return;
     }
 
-    const saveMix = (name: string) => savedMixes.getState().saveMix(name, layers);
-    const dialog = <NameDialog title="New mix" maxLength={MAX_MIX_NAME_LENGTH} onSave={saveMix} />;
-    overlay.getState().openOverlay(dialog);
+    openOverlay(
+      <NameDialog
+        title="New mix"
+        maxLength={MAX_MIX_NAME_LENGTH}
+        onSave={(name) => saveMix(name, layers)}
+      />,
+    );
   }
 
   return (

@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import { RenameDeleteMenuItems } from '@/components/overlay/RenameDeleteMenuItems';
 import { Sheet } from '@/components/overlay/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useStores } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 import { spacing } from '@/theme/tokens';
 import { formatLayers } from './formatLayers';
 
 export function SavedMixSheet({ mix: { id, name, layers } }: { mix: Mix }) {
-  const { renameMix, deleteMix } = useStores().savedMixes.getState();
+  const renameMix = useAppStore('savedMixes', (state) => state.renameMix);
+  const deleteMix = useAppStore('savedMixes', (state) => state.deleteMix);
 
   return (
     <Sheet title={name}>

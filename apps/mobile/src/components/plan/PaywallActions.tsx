@@ -2,15 +2,16 @@ import type { PlanOffer } from '@tactwell/core/plan';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { CappedFontScale, Text } from '@/components/ui/Text';
-import { useAppStore, useStores } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 import { spacing } from '@/theme/tokens';
 import { PLAN_LABELS } from './planLabels';
 import { useActivePlan } from './useActivePlan';
 
 export function PaywallActions({ offer }: { offer: PlanOffer | undefined }) {
-  const stores = useStores();
-  const { purchasePlan, restorePurchases } = stores.purchase.getState();
-  const { config, openLink } = stores.system.getState();
+  const purchasePlan = useAppStore('purchase', (state) => state.purchasePlan);
+  const restorePurchases = useAppStore('purchase', (state) => state.restorePurchases);
+  const config = useAppStore('system', (state) => state.config);
+  const openLink = useAppStore('system', (state) => state.openLink);
   const activeOperation = useAppStore('purchase', (state) => state.activeOperation);
   const isCurrentPlan = useActivePlan() === offer?.plan;
 

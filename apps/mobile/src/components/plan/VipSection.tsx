@@ -1,7 +1,7 @@
 import { CardSection } from '@/components/ui/CardSection';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useAppStore, useStores } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 import { PLAN_LABELS } from './planLabels';
 import { useActivePlan } from './useActivePlan';
 
@@ -20,7 +20,11 @@ function ExpiryRow() {
 
 export function VipSection() {
   const navigation = useAppNavigation();
-  const { restorePurchases, openSubscriptionSettings } = useStores().purchase.getState();
+  const restorePurchases = useAppStore('purchase', (state) => state.restorePurchases);
+  const openSubscriptionSettings = useAppStore(
+    'purchase',
+    (state) => state.openSubscriptionSettings,
+  );
   const isRestoring = useAppStore('purchase', (state) => state.activeOperation === 'restore');
   const plan = useActivePlan();
 

@@ -9,13 +9,16 @@ import { Sheet } from '@/components/overlay/Sheet';
 import { useOverlaySubmit } from '@/components/overlay/useOverlaySubmit';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useStores } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 import { spacing } from '@/theme/tokens';
 import { usePresetStatus } from './usePresetStatus';
 
 export function PresetSheet({ preset }: { preset: Preset }) {
   const { id, name, settings } = preset;
-  const { loadPreset, updatePreset, renamePreset, deletePreset } = useStores().presets.getState();
+  const loadPreset = useAppStore('presets', (state) => state.loadPreset);
+  const updatePreset = useAppStore('presets', (state) => state.updatePreset);
+  const renamePreset = useAppStore('presets', (state) => state.renamePreset);
+  const deletePreset = useAppStore('presets', (state) => state.deletePreset);
   const { isEdited } = usePresetStatus(preset);
   const { closeOverlay } = useCurrentOverlay();
   const { submitAction } = useOverlaySubmit();

@@ -1,9 +1,10 @@
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { Button } from '@/components/ui/Button';
-import { useAppStore, useStores } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 
 export function ClearHistoryButton() {
-  const { history, overlay } = useStores();
+  const clearMatches = useAppStore('history', (state) => state.clearMatches);
+  const openOverlay = useAppStore('overlay', (state) => state.openOverlay);
   const hasMatches = useAppStore('history', (state) => state.matches.length > 0);
   if (!hasMatches) return null;
 
@@ -12,14 +13,8 @@ export function ClearHistoryButton() {
       title="Clear history?"
       message="All your matches will be deleted from this phone."
       confirmLabel="Clear all"
-      onConfirm={history.getState().clearMatches}
+      onConfirm={clearMatches}
     />
   );
-  return (
-    <Button
-      label="Clear all"
-      variant="text"
-      onPress={() => overlay.getState().openOverlay(dialog)}
-    />
-  );
+  return <Button label="Clear all" variant="text" onPress={() => openOverlay(dialog)} />;
 }

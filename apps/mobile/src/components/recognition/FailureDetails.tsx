@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useAppStore, useStores } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 import { selectIsRunning } from '@/stores/recognition/recognitionStore';
 import { radii, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
@@ -32,14 +32,14 @@ export function FailureDetails({ type }: { type: FailureType }) {
 }
 
 function OpenSettingsButton() {
-  const { openSystemSettings } = useStores().system.getState();
+  const openSystemSettings = useAppStore('system', (state) => state.openSystemSettings);
   return <Button label="Open settings" onPress={openSystemSettings} />;
 }
 
 /** Hidden during Keep Listening, which tries again by itself. */
 function RetryButton() {
   const isRunning = useAppStore('recognition', selectIsRunning);
-  const { startListening } = useStores().recognition.getState();
+  const startListening = useAppStore('recognition', (state) => state.startListening);
   if (isRunning) return null;
   return <Button label="Retry" icon={RotateCw} onPress={() => void startListening()} />;
 }

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { TrackSummary } from '@/components/ui/TrackSummary';
-import { useStores } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 import { opacities, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 import { MatchSheet } from './MatchSheet';
@@ -16,8 +16,9 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 export function HistoryRow({ match }: { match: RecognitionMatch }) {
   const styles = useStyles();
-  const { history, overlay } = useStores();
-  const handleDelete = () => void history.getState().deleteMatch(match.id);
+  const deleteMatch = useAppStore('history', (state) => state.deleteMatch);
+  const openOverlay = useAppStore('overlay', (state) => state.openOverlay);
+  const handleDelete = () => void deleteMatch(match.id);
 
   const renderDeleteButton = () => (
     <Touchable aria-label={`Delete ${match.title}`} onPress={handleDelete} style={styles.delete}>
@@ -40,7 +41,7 @@ export function HistoryRow({ match }: { match: RecognitionMatch }) {
         accessibilityRole="button"
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleDelete}
-        onPress={() => overlay.getState().openOverlay(<MatchSheet match={match} />)}
+        onPress={() => openOverlay(<MatchSheet match={match} />)}
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       >
         <TrackSummary

@@ -1,7 +1,7 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { useAppStore, useStores } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 import { selectIsRunning } from '@/stores/recognition/recognitionStore';
 import { Pulse } from './Pulse';
 
@@ -10,7 +10,7 @@ const COMPACT_SIZES = { discSize: 96, pulseSize: 144, iconSize: 40 };
 
 export function ListenButton({ isCompact }: { isCompact: boolean }) {
   const isRunning = useAppStore('recognition', selectIsRunning);
-  const { toggleListening } = useStores().recognition.getState();
+  const toggleListening = useAppStore('recognition', (state) => state.toggleListening);
   const { discSize, pulseSize, iconSize } = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
 
   return (

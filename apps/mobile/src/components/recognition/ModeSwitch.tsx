@@ -1,6 +1,6 @@
 import type { ListeningMode } from '@tactwell/core/recognition';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
-import { useAppStore, useStores } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 
 const MODE_OPTIONS: SegmentOption<ListeningMode>[] = [
   { value: 'once', label: 'Once' },
@@ -9,7 +9,7 @@ const MODE_OPTIONS: SegmentOption<ListeningMode>[] = [
 
 export function ModeSwitch() {
   const mode = useAppStore('recognition', (state) => state.mode);
-  const { selectMode } = useStores().recognition.getState();
+  const selectMode = useAppStore('recognition', (state) => state.selectMode);
   return (
     <SegmentedControl
       label="Listening mode"

@@ -2,7 +2,7 @@ import type { TrackLinks } from '@tactwell/core/api';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { useStores } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 import { spacing } from '@/theme/tokens';
 
 const LINK_LABELS = [
@@ -12,7 +12,8 @@ const LINK_LABELS = [
 ] as const;
 
 export function TrackLinkButtons({ links }: { links: TrackLinks }) {
-  const { recognition, system } = useStores();
+  const stopListening = useAppStore('recognition', (state) => state.stopListening);
+  const openLink = useAppStore('system', (state) => state.openLink);
   const presentLinks = LINK_LABELS.flatMap(([service, label]) => {
     const url = links[service];
     return url === undefined ? [] : [{ label, url }];
@@ -21,8 +22,8 @@ export function TrackLinkButtons({ links }: { links: TrackLinks }) {
 
   function handleOpen(url: string) {
     // iOS shows the in-app browser without blurring the screen or backgrounding the app.
-    recognition.getState().stopListening();
-    system.getState().openLink(url);
+    stopListening();
+    openLink(url);
   }
 
   return (

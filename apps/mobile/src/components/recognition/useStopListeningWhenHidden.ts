@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useAppStore, useStores } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { selectIsRunning } from '@/stores/recognition/recognitionStore';
 
@@ -7,7 +7,7 @@ import { selectIsRunning } from '@/stores/recognition/recognitionStore';
 export function useStopListeningWhenHidden(): void {
   const isVisible = useIsScreenVisible();
   const isRunning = useAppStore('recognition', selectIsRunning);
-  const { stopListening } = useStores().recognition.getState();
+  const stopListening = useAppStore('recognition', (state) => state.stopListening);
 
   useEffect(() => {
     if (isRunning && !isVisible) stopListening();
