@@ -1,5 +1,6 @@
 import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { MeasuredBody } from '@/components/layout/MeasuredBody';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { ListenButton } from '@/components/recognition/ListenButton';
 import { ListeningStatus } from '@/components/recognition/ListeningStatus';
@@ -7,41 +8,36 @@ import { ModeSwitch } from '@/components/recognition/ModeSwitch';
 import { OpenHistoryButton } from '@/components/recognition/OpenHistoryButton';
 import { ResultCard } from '@/components/recognition/ResultCard';
 import { useStopListeningWhenHidden } from '@/components/recognition/useStopListeningWhenHidden';
-import { useAppStore } from '@/hooks/useAppStore';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { sizes, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 export function RecognizeScreen() {
   const scrollView = useRef<ScrollView>(null);
-  const [bodySize, handleBodyLayout] = useLayoutSize();
-  const result = useAppStore('recognition', (state) => state.result);
   const scrollToResult = useCallback(() => scrollView.current?.scrollToEnd(), []);
   useStopListeningWhenHidden();
 
   return (
     <TabScreen title="Recognize" headerAction={<OpenHistoryButton />}>
-      <View onLayout={handleBodyLayout} style={styles.body}>
-        {bodySize && (
+      <MeasuredBody>
+        {(heightClass) => (
           <ScrollView
             ref={scrollView}
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
           >
             <ModeSwitch />
-            <View style={styles.listener}>
-              <ListenButton isCompact={bodySize.height < sizes.minRegularBodyHeight} />
+            <View style={styles.listenControls}>
+              <ListenButton isCompact={heightClass === 'compact'} />
               <ListeningStatus />
             </View>
-            {result && <ResultCard result={result} onChange={scrollToResult} />}
+            <ResultCard onChange={scrollToResult} />
           </ScrollView>
         )}
-      </View>
+      </MeasuredBody>
     </TabScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
   content: {
     flexGrow: 1,
     gap: spacing.block,
@@ -49,5 +45,10 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.block,
   },
-  listener: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.block },
+  listenControls: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.block,
+  },
 });

@@ -11,12 +11,9 @@ export const spacing = {
   /** A screen's side margin. */
   page: 20,
   section: 24,
-  xl: 32,
-  xxl: 40,
 } as const;
 
 export const radii = {
-  badge: 6,
   cell: 8,
   field: 10,
   tile: 14,
@@ -28,11 +25,10 @@ export const radii = {
 export const sizes = {
   touchTarget: 44,
   listRow: 52,
+  twoLineRow: 64,
   icon: 20,
   barIcon: 22,
   maxContentWidth: 520,
-  /** A screen with less room below its header uses its compact layout. */
-  minRegularBodyHeight: 560,
 } as const;
 
 export const opacities = { pressed: 0.72, disabled: 0.42 } as const;

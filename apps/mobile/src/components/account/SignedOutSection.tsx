@@ -1,13 +1,10 @@
 import LogIn from 'lucide-react-native/icons/log-in';
-import { ActivityIndicator } from 'react-native';
 import { CardSection } from '@/components/ui/CardSection';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useTheme } from '@/theme/useTheme';
 import { PROVIDER_NAMES } from './providerNames';
 
 export function SignedOutSection() {
-  const { colors } = useTheme();
   const signInMethods = useAppStore('account', (state) => state.signInMethods);
   const signIn = useAppStore('account', (state) => state.signIn);
   const pendingProvider = useAppStore('account', (state) => state.pendingProvider);
@@ -25,12 +22,9 @@ export function SignedOutSection() {
           icon={LogIn}
           color="accent"
           disabled={pendingProvider !== null}
+          loading={method.provider === pendingProvider}
           onPress={() => void signIn(method)}
-        >
-          {method.provider === pendingProvider && (
-            <ActivityIndicator aria-hidden color={colors.accent} />
-          )}
-        </ListRow>
+        />
       ))}
     </CardSection>
   );

@@ -1,25 +1,22 @@
 import Music from 'lucide-react-native/icons/music';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useAppStore } from '@/hooks/useAppStore';
 import { formatSongCount } from '@/stores/library/songCount';
 import { spacing } from '@/theme/tokens';
-import { useTheme } from '@/theme/useTheme';
 import { ImportButton } from './ImportButton';
 import { ScanButton } from './ScanButton';
 import { SongList } from './SongList';
 import { SortButton } from './SortButton';
 
 export function SongLibrary() {
-  const { colors } = useTheme();
   const isLoaded = useAppStore('library', (state) => state.isLoaded);
   const songCount = useAppStore('library', (state) => state.songsById.size);
 
   if (!isLoaded) {
-    return (
-      <ActivityIndicator aria-label="Loading songs" color={colors.accent} style={styles.spinner} />
-    );
+    return <Spinner label="Loading songs" style={styles.spinner} />;
   }
 
   if (songCount === 0) {

@@ -1,6 +1,7 @@
 import type { Song } from '@tactwell/core/library';
 import { formatDuration } from '@tactwell/core/time';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import { getLongPressMenuProps } from '@/components/ui/getLongPressMenuProps';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { TrackSummary } from '@/components/ui/TrackSummary';
@@ -9,8 +10,6 @@ import { radii, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 import { SongSheet } from './SongSheet';
 import { useSongArtwork } from './useSongArtwork';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Rename or delete' }];
 
 function getTitleColor({ isAvailable }: Song, isCurrent: boolean) {
   if (!isAvailable) return 'textTertiary';
@@ -37,10 +36,8 @@ export function SongRow({ song }: { song: Song }) {
     <Touchable
       testID="song-row"
       aria-label={labelParts.join(', ')}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={openSheet}
       onPress={() => playSong(song.id)}
-      onLongPress={openSheet}
+      {...getLongPressMenuProps(openSheet)}
       style={[styles.row, isCurrent && styles.current]}
     >
       <TrackSummary

@@ -2,13 +2,13 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useShallow } from 'zustand/react/shallow';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useBeatPosition } from '@/hooks/useBeatPosition';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { spacing } from '@/theme/tokens';
 import { BeatCell } from './BeatCell';
 import { listBeatCells } from './beatCells';
 import type { MetronomeLayout } from './metronomeLayout';
 import { StatusLine } from './StatusLine';
+import { useBeatPosition } from './useBeatPosition';
 
 /** The status line and the row of beats. Nothing else re-renders on a beat. */
 export function BeatIndicator({ layout }: { layout: MetronomeLayout }) {

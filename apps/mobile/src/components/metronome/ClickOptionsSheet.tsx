@@ -8,10 +8,11 @@ import {
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Sheet } from '@/components/overlay/Sheet';
+import { formatVolume } from '@/components/ui/formatVolume';
 import { PickerField } from '@/components/ui/PickerField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { CappedFontScale, Text } from '@/components/ui/Text';
-import { formatVolume, VolumeSlider } from '@/components/ui/VolumeSlider';
+import { VolumeSlider } from '@/components/ui/VolumeSlider';
 import { useAppStore } from '@/hooks/useAppStore';
 import { sizes, spacing } from '@/theme/tokens';
 import { CLICK_SOUND_LABELS, COUNT_IN_LABELS, SUBDIVISION_LABELS } from './settingLabels';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Card } from '@/components/ui/Card';
 import { CappedFontScale, Text } from '@/components/ui/Text';
-import { radii, spacing } from '@/theme/tokens';
+import { Tile } from '@/components/ui/Tile';
+import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 import { describeClickOptions, type ClickOptions } from './settingLabels';
 
@@ -14,7 +14,7 @@ export function ClickOptionsSummary({ options, isCompact }: ClickOptionsSummaryP
   const styles = useStyles();
   return (
     <CappedFontScale>
-      <Card style={[styles.card, { minHeight: isCompact ? 48 : 60 }]}>
+      <Tile style={[styles.row, { minHeight: isCompact ? 48 : 60 }]}>
         {describeClickOptions(options).map(({ caption, value }, index) => (
           <View key={caption} style={[styles.option, index > 0 && styles.divided]}>
             <Text variant="label" color="textTertiary" numberOfLines={1}>
@@ -31,13 +31,13 @@ export function ClickOptionsSummary({ options, isCompact }: ClickOptionsSummaryP
             </Text>
           </View>
         ))}
-      </Card>
+      </Tile>
     </CappedFontScale>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.tile },
+  row: { flexDirection: 'row', alignItems: 'center' },
   option: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingHorizontal: spacing.xxs },
   divided: { borderLeftWidth: 1, borderColor: colors.divider },
 }));

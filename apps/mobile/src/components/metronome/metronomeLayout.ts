@@ -1,6 +1,5 @@
-import { sizes, spacing } from '@/theme/tokens';
-
-const MIN_TALL_HEIGHT = 620;
+import type { HeightClass } from '@/components/layout/MeasuredBody';
+import { spacing } from '@/theme/tokens';
 
 export interface MetronomeLayout {
   isCompact: boolean;
@@ -10,14 +9,6 @@ export interface MetronomeLayout {
   stepButtonSize: number;
 }
 
-const COMPACT_LAYOUT: MetronomeLayout = {
-  isCompact: true,
-  blockGap: spacing.md,
-  indicatorHeight: 36,
-  numeralSize: 56,
-  stepButtonSize: 52,
-};
-
 const REGULAR_LAYOUT: MetronomeLayout = {
   isCompact: false,
   blockGap: spacing.block,
@@ -26,10 +17,14 @@ const REGULAR_LAYOUT: MetronomeLayout = {
   stepButtonSize: 56,
 };
 
-const TALL_LAYOUT: MetronomeLayout = { ...REGULAR_LAYOUT, indicatorHeight: 84 };
-
-/** `bodyHeight` is the space between the header and the mini player or tab bar. */
-export function getMetronomeLayout(bodyHeight: number): MetronomeLayout {
-  if (bodyHeight < sizes.minRegularBodyHeight) return COMPACT_LAYOUT;
-  return bodyHeight < MIN_TALL_HEIGHT ? REGULAR_LAYOUT : TALL_LAYOUT;
-}
+export const METRONOME_LAYOUTS: Record<HeightClass, MetronomeLayout> = {
+  compact: {
+    isCompact: true,
+    blockGap: spacing.md,
+    indicatorHeight: 36,
+    numeralSize: 56,
+    stepButtonSize: 52,
+  },
+  regular: REGULAR_LAYOUT,
+  tall: { ...REGULAR_LAYOUT, indicatorHeight: 84 },
+};

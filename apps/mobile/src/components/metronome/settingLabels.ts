@@ -5,7 +5,7 @@ import {
   type MetronomeSettings,
   type Subdivision,
 } from '@tactwell/core/metronome';
-import { formatVolume } from '@/components/ui/VolumeSlider';
+import { formatVolume } from '@/components/ui/formatVolume';
 
 export const SUBDIVISION_LABELS: Record<Subdivision, string> = {
   1: 'Quarter',

@@ -2,13 +2,14 @@ import { matchesLayers, type Mix } from '@tactwell/core/mixer';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/ui/Card';
+import { getLongPressMenuProps } from '@/components/ui/getLongPressMenuProps';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAppStore } from '@/hooks/useAppStore';
-import { radii, spacing } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 import { formatLayers } from './formatLayers';
 import { SavedMixSheet } from './SavedMixSheet';
 
@@ -21,11 +22,16 @@ export function SavedMixRow({ mix }: { mix: Mix }) {
   const labelParts = [name, formatLayers(layers, ', ')];
   if (isLoaded) labelParts.push('loaded');
 
+  function openSheet() {
+    openOverlay(<SavedMixSheet mix={mix} />);
+  }
+
   return (
-    <Card style={styles.row}>
+    <Tile style={styles.row}>
       <Touchable
         aria-label={labelParts.join(', ')}
         onPress={() => loadLayers(layers)}
+        {...getLongPressMenuProps(openSheet)}
         style={styles.loadButton}
       >
         <View style={styles.labels}>
@@ -38,22 +44,17 @@ export function SavedMixRow({ mix }: { mix: Mix }) {
         </View>
         {isLoaded && <Icon icon={Check} color="accent" />}
       </Touchable>
-      <IconButton
-        icon={Ellipsis}
-        aria-label={`Rename or delete ${name}`}
-        onPress={() => openOverlay(<SavedMixSheet mix={mix} />)}
-      />
-    </Card>
+      <IconButton icon={Ellipsis} aria-label={`Rename or delete ${name}`} onPress={openSheet} />
+    </Tile>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 64,
+    minHeight: sizes.twoLineRow,
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: spacing.xs,
-    borderRadius: radii.tile,
   },
   loadButton: {
     flex: 1,

@@ -1,10 +1,11 @@
 import { SOUND_NAMES, type SoundId } from '@tactwell/core/mixer';
 import { View } from 'react-native';
-import { Card } from '@/components/ui/Card';
+import { formatVolume } from '@/components/ui/formatVolume';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
 import { Touchable } from '@/components/ui/Touchable';
-import { formatVolume, VolumeSlider } from '@/components/ui/VolumeSlider';
+import { VolumeSlider } from '@/components/ui/VolumeSlider';
 import { useAppStore } from '@/hooks/useAppStore';
 import { radii, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
@@ -17,7 +18,7 @@ export function SoundTile({ soundId }: { soundId: SoundId }) {
   const name = SOUND_NAMES[soundId];
 
   return (
-    <Card style={[styles.tile, isOn && styles.activeTile]}>
+    <Tile selected={isOn} style={styles.tile}>
       <Touchable
         accessibilityRole="switch"
         aria-label={name}
@@ -43,27 +44,20 @@ export function SoundTile({ soundId }: { soundId: SoundId }) {
         onChange={(nextVolume) => changeChannel(soundId, { volume: nextVolume })}
         style={styles.slider}
       />
-    </Card>
+    </Tile>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // The padding makes up for the thinner border, so that toggling moves nothing.
-  tile: { flexGrow: 1, flexBasis: '40%', padding: 1, borderRadius: radii.tile },
-  activeTile: {
-    padding: 0,
-    borderWidth: 2,
-    borderColor: colors.accentStroke,
-    backgroundColor: colors.accentContainer,
-  },
+  tile: { flexGrow: 1, flexBasis: '40%' },
   toggle: {
     flexGrow: 1,
-    minHeight: 48,
+    minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
     paddingTop: spacing.md,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
   },
   disc: {
     padding: spacing.md,
@@ -72,5 +66,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   activeDisc: { backgroundColor: colors.accentFill },
   labels: { flex: 1 },
-  slider: { marginHorizontal: spacing.sm },
+  slider: { marginHorizontal: spacing.md },
 }));

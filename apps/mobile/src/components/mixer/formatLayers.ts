@@ -1,5 +1,5 @@
 import { SOUND_NAMES, type Layer } from '@tactwell/core/mixer';
-import { formatVolume } from '@/components/ui/VolumeSlider';
+import { formatVolume } from '@/components/ui/formatVolume';
 
 /** Returns a summary such as "Rain 80% · Fan 30%". */
 export function formatLayers(layers: readonly Layer[], separator = ' · '): string {

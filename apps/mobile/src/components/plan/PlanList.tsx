@@ -1,12 +1,12 @@
 import type { Plan } from '@tactwell/core/plan';
 import { useEffect } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useAppStore } from '@/hooks/useAppStore';
-import { spacing } from '@/theme/tokens';
-import { useTheme } from '@/theme/useTheme';
+import { sizes, spacing } from '@/theme/tokens';
 import { PlanRow } from './PlanRow';
 
 interface PlanListProps {
@@ -15,7 +15,6 @@ interface PlanListProps {
 }
 
 export function PlanList({ selectedPlan, onSelect }: PlanListProps) {
-  const { colors } = useTheme();
   const offers = useAppStore('purchase', (state) => state.offers);
   const offersStatus = useAppStore('purchase', (state) => state.offersStatus);
   const loadOffers = useAppStore('purchase', (state) => state.loadOffers);
@@ -27,7 +26,7 @@ export function PlanList({ selectedPlan, onSelect }: PlanListProps) {
   if (offersStatus === 'loading') {
     return (
       <Card style={styles.status}>
-        <ActivityIndicator aria-label="Loading prices" color={colors.accent} />
+        <Spinner label="Loading prices" />
       </Card>
     );
   }
@@ -61,7 +60,7 @@ const styles = StyleSheet.create({
   list: { gap: spacing.md },
   // As tall as the three rows, so that nothing moves when they arrive.
   status: {
-    minHeight: 208,
+    minHeight: 3 * sizes.twoLineRow + 2 * spacing.md,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.block,

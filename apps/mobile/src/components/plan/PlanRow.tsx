@@ -1,12 +1,12 @@
 import type { PlanOffer } from '@tactwell/core/plan';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
 import { Touchable } from '@/components/ui/Touchable';
-import { radii, spacing } from '@/theme/tokens';
-import { createThemedStyles } from '@/theme/useTheme';
+import { sizes, spacing } from '@/theme/tokens';
 import { PLAN_LABELS } from './planLabels';
 
 interface PlanRowProps {
@@ -16,7 +16,6 @@ interface PlanRowProps {
 }
 
 export function PlanRow({ offer, isSelected, onSelect }: PlanRowProps) {
-  const styles = useStyles();
   const { name, period } = PLAN_LABELS[offer.plan];
 
   return (
@@ -25,40 +24,31 @@ export function PlanRow({ offer, isSelected, onSelect }: PlanRowProps) {
       aria-checked={isSelected}
       aria-label={`${name}, ${offer.displayPrice} per ${period}`}
       onPress={onSelect}
-      style={[styles.row, isSelected && styles.selected]}
     >
-      <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'accent' : 'outline'} />
-      <Text variant="rowTitle" color={isSelected ? 'accent' : 'textPrimary'} style={styles.name}>
-        {name}
-      </Text>
-      <View style={styles.price}>
-        <Text variant="sectionTitle">{offer.displayPrice}</Text>
-        <Text variant="caption" color="textSecondary">
-          per {period}
+      <Tile selected={isSelected} style={styles.row}>
+        <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'accent' : 'outline'} />
+        <Text variant="rowTitle" color={isSelected ? 'accent' : 'textPrimary'} style={styles.name}>
+          {name}
         </Text>
-      </View>
+        <View style={styles.price}>
+          <Text variant="sectionTitle">{offer.displayPrice}</Text>
+          <Text variant="caption" color="textSecondary">
+            per {period}
+          </Text>
+        </View>
+      </Tile>
     </Touchable>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: {
-    minHeight: 64,
+    minHeight: sizes.twoLineRow,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.block,
     paddingHorizontal: spacing.card,
-    borderRadius: radii.tile,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-  selected: {
-    paddingHorizontal: spacing.card - 1,
-    borderWidth: 2,
-    borderColor: colors.accentStroke,
-    backgroundColor: colors.accentContainer,
   },
   name: { flex: 1 },
   price: { alignItems: 'flex-end' },
-}));
+});

@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     paddingBottom: spacing.sm,
   },
   card: {
-    height: 64,
+    height: sizes.twoLineRow,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.lg,

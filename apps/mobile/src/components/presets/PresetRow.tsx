@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useAppStore } from '@/hooks/useAppStore';
 import { spacing } from '@/theme/tokens';
-import { EmptySlot, PresetTile } from './PresetTile';
+import { EmptySlot } from './EmptySlot';
+import { PresetTile } from './PresetTile';
 
 export function PresetRow({ isCompact }: { isCompact: boolean }) {
   const presets = useAppStore('presets', (state) => state.presets);

@@ -1,10 +1,10 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { RecognitionMatch } from '@tactwell/core/recognition';
 import History from 'lucide-react-native/icons/history';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Spinner } from '@/components/ui/Spinner';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useTheme } from '@/theme/useTheme';
 import { HistoryRow } from './HistoryRow';
 
 function renderRow({ item }: ListRenderItemInfo<RecognitionMatch>) {
@@ -13,12 +13,11 @@ function renderRow({ item }: ListRenderItemInfo<RecognitionMatch>) {
 }
 
 export function HistoryList() {
-  const { colors } = useTheme();
   const isLoaded = useAppStore('history', (state) => state.isLoaded);
   const matches = useAppStore('history', (state) => state.matches);
 
   if (!isLoaded) {
-    return <ActivityIndicator aria-label="Loading" color={colors.accent} style={styles.spinner} />;
+    return <Spinner label="Loading matches" style={styles.spinner} />;
   }
   if (matches.length === 0) {
     return (

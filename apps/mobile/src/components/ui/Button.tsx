@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { ActivityIndicator, View, type TouchableOpacityProps } from 'react-native';
+import { View, type TouchableOpacityProps } from 'react-native';
 import { radii, spacing } from '@/theme/tokens';
-import { createThemedStyles, useTheme } from '@/theme/useTheme';
+import { createThemedStyles } from '@/theme/useTheme';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -46,14 +47,13 @@ export function Button({
   ...props
 }: ButtonProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { minHeight, iconSize, gap, textVariant } = SIZES[size];
   const color = LABEL_COLORS[variant];
 
   return (
     <Touchable aria-busy={loading} onPress={loading ? undefined : onPress} {...props}>
       <View style={[styles.pill, styles[variant], { minHeight, gap }]}>
-        {loading && <ActivityIndicator aria-hidden color={colors[color]} />}
+        {loading && <Spinner color={color} />}
         {icon && !loading && <Icon icon={icon} color={color} size={iconSize} filled={iconFilled} />}
         <Text variant={textVariant} weight="semiBold" color={color} tabular style={styles.label}>
           {label}

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { ActivityIndicator, StyleSheet, View, type TouchableOpacityProps } from 'react-native';
+import { StyleSheet, View, type TouchableOpacityProps } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/tokens';
-import { useTheme } from '@/theme/useTheme';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,7 +19,6 @@ interface ListRowProps extends Omit<TouchableOpacityProps, 'style'> {
 
 /** A row of a sheet or a card. It is a button if it has `onPress`. */
 export function ListRow({ label, icon, color, value, loading, children, ...props }: ListRowProps) {
-  const { colors } = useTheme();
   const content = (
     <>
       {icon && <Icon icon={icon} color={color} />}
@@ -32,7 +31,7 @@ export function ListRow({ label, icon, color, value, loading, children, ...props
         </Text>
       )}
       {children}
-      {loading && <ActivityIndicator aria-hidden color={colors.accent} />}
+      {loading && <Spinner />}
     </>
   );
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/theme/colors';
-import { spacing } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 import { Artwork } from './Artwork';
 import { Text } from './Text';
 
@@ -47,6 +47,11 @@ export function TrackSummary({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: spacing.block },
+  row: {
+    minHeight: sizes.twoLineRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.block,
+  },
   text: { flex: 1 },
 });

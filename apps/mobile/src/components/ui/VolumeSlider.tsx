@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react';
+import { formatVolume } from './formatVolume';
 import { Slider } from './Slider';
 
 type SliderProps = ComponentProps<typeof Slider>;
@@ -11,10 +12,6 @@ interface VolumeSliderProps extends Pick<
   volume: number;
   onChange: (volume: number) => void;
   onCommit?: () => void;
-}
-
-export function formatVolume(volume: number): string {
-  return `${Math.round(volume * 100)}%`;
 }
 
 export function VolumeSlider({ volume, onChange, ...props }: VolumeSliderProps) {

@@ -1,7 +1,7 @@
 import type { BeatPosition } from '@tactwell/core/metronome';
 import { useEffect, useState } from 'react';
-import { useAppStore } from './useAppStore';
-import { useIsScreenVisible } from './useIsScreenVisible';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 
 /** Polls the audio clock on each display frame and re-renders the caller once per beat. */
 export function useBeatPosition(): BeatPosition | null {
