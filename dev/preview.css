@@ -14,6 +14,15 @@ html {
   overflow: hidden;
 }
 
+/*
+ * On a phone a covered screen keeps its layout. React Navigation's web build removes it, and
+ * FlashList then measures its rows as empty and mounts all of them.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #panel {
   display: none;
 }

@@ -85,6 +85,14 @@ test.describe('scrolled down a long list', () => {
     await expect.poll(getCenterRowLabel).toMatch(expectedLabel);
   });
 
+  test('the same rows stay mounted beneath Settings', async ({ page }) => {
+    const expectedTexts = await getSongRows(page).allTextContents();
+    await getButton(page, 'Settings').click();
+    await getButton(page, 'Back').hover();
+
+    expect(await getSongRows(page).allTextContents()).toEqual(expectedTexts);
+  });
+
   test('a new sort starts at the top', async ({ page }) => {
     await chooseSortOption(page, 'Descending');
     await expect(page.getByTestId('song-list')).toHaveJSProperty('scrollTop', 0);

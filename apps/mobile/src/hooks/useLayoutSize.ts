@@ -5,9 +5,8 @@ import type { LayoutChangeEvent } from 'react-native';
 export function useLayoutSize() {
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
 
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    // A view on a hidden screen can measure as empty; its last size applies when it returns.
-    if (layout.width > 0) setSize(layout);
+  function handleLayout({ nativeEvent }: LayoutChangeEvent) {
+    setSize(nativeEvent.layout);
   }
 
   return [size, handleLayout] as const;

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import type { Song } from '@tactwell/core/library';
 import { useEffect, useRef } from 'react';
@@ -16,12 +15,8 @@ export function SongList() {
   const songs = useAppStore('library', (state) => state.sortedSongs);
   const sort = useAppStore('library', (state) => state.sort);
   const list = useRef<FlashListRef<Song>>(null);
-  const scrollOffset = useRef(0);
 
   useEffect(() => list.current?.scrollToTop({ animated: false }), [sort]);
-
-  // In a hidden screen rows can measure 0, which makes FlashList mount all of them.
-  if (!useIsFocused()) return null;
 
   // Rows are keyed by index, so that their focus order matches their position after a sort.
   return (
@@ -31,8 +26,6 @@ export function SongList() {
       data={songs}
       renderItem={renderSong}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onScroll={(event) => (scrollOffset.current = event.nativeEvent.contentOffset.y)}
-      onLoad={() => list.current?.scrollToOffset({ offset: scrollOffset.current, animated: false })}
       contentContainerStyle={styles.content}
     />
   );
