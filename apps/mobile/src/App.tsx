@@ -2,6 +2,7 @@ import { useEffect, useState, type ComponentType } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { OverlayErrorBoundary } from '@/components/layout/OverlayErrorBoundary';
 import { OverlayHost } from '@/components/overlay/OverlayHost';
 import { StoresContext } from '@/hooks/useAppStore';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -37,7 +38,9 @@ export function createApp(services: Services): ComponentType {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StoresContext value={stores}>
             {isHydrated && <RootNavigator onReady={handleNavigationReady} />}
-            <OverlayHost />
+            <OverlayErrorBoundary>
+              <OverlayHost />
+            </OverlayErrorBoundary>
           </StoresContext>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { ScreenErrorBoundary } from '@/components/ui/ScreenErrorBoundary';
+import { ScreenErrorBoundary } from '@/components/layout/ScreenErrorBoundary';
 import { usePlanRefresh } from '@/hooks/usePlanRefresh';
 import type { StackParamList } from '@/routes';
 import { HistoryScreen } from '@/screens/HistoryScreen';
@@ -31,7 +31,13 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+        screenLayout={({ route, navigation, children }) => (
+          <ScreenErrorBoundary
+            onBack={route.name === 'Tabs' ? undefined : () => navigation.goBack()}
+          >
+            {children}
+          </ScreenErrorBoundary>
+        )}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="History" component={HistoryScreen} />

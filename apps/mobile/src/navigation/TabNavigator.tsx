@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ScreenErrorBoundary } from '@/components/layout/ScreenErrorBoundary';
 import { MiniPlayer } from '@/components/player/MiniPlayer';
-import { ScreenErrorBoundary } from '@/components/ui/ScreenErrorBoundary';
 import { useAppStore } from '@/hooks/useAppStore';
 import type { TabParamList } from '@/routes';
 import { MetronomeScreen } from '@/screens/MetronomeScreen';

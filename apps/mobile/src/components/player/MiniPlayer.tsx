@@ -1,5 +1,6 @@
 import { useKeyboard } from '@react-native-community/hooks';
 import type { Song } from '@tactwell/core/library';
+import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { useSongArtwork } from '@/components/library/useSongArtwork';
 import { Card } from '@/components/ui/Card';
@@ -20,7 +21,14 @@ const ARTWORK_SIZE = 44;
 export function MiniPlayer() {
   const song = useCurrentSong();
   const { keyboardShown } = useKeyboard();
-  return song && !keyboardShown ? <MiniPlayerCard song={song} /> : null;
+  if (!song || keyboardShown) return null;
+
+  // A render error would otherwise replace all four tabs, which share the mini player.
+  return (
+    <ErrorBoundary fallback={null} resetKeys={[song]}>
+      <MiniPlayerCard song={song} />
+    </ErrorBoundary>
+  );
 }
 
 function MiniPlayerCard({ song }: { song: Song }) {
