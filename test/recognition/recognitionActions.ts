@@ -26,7 +26,10 @@ export function playNearbyTune(page: Page, title: string): Promise<void> {
 
 export async function swipeLeft(row: Locator): Promise<void> {
   const { mouse } = row.page();
-  const { x, y, width, height } = await row.boundingBox();
+  const bounds = await row.boundingBox();
+  if (!bounds) throw new Error('row is not visible');
+
+  const { x, y, width, height } = bounds;
   await mouse.move(x + width * 0.8, y + height / 2);
   await mouse.down();
   await mouse.move(x + width * 0.3, y + height / 2, { steps: 10 });
