@@ -1,5 +1,5 @@
 import { useEffect, useState, type ComponentType } from 'react';
-import { StatusBar } from 'react-native';
+import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { OverlayErrorBoundary } from '@/components/layout/OverlayErrorBoundary';
@@ -9,7 +9,7 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/Services';
 import { createStores } from '@/stores/createStores';
 import { hydrateStores } from '@/stores/hydrateStores';
-import { useTheme } from '@/theme/useTheme';
+import { darkTheme, lightTheme, ThemeContext } from '@/theme/useTheme';
 
 /** Builds the stores on `services` and returns the app's root component. */
 export function createApp(services: Services): ComponentType {
@@ -25,7 +25,7 @@ export function createApp(services: Services): ComponentType {
   }
 
   return function App() {
-    const { isDark, colors } = useTheme();
+    const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
     const [isHydrated, setIsHydrated] = useState(false);
 
     useEffect(() => {
@@ -33,15 +33,17 @@ export function createApp(services: Services): ComponentType {
     }, []);
 
     return (
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
-        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
+        <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <StoresContext value={stores}>
-            {isHydrated && <RootNavigator onReady={handleNavigationReady} />}
-            <OverlayErrorBoundary>
-              <OverlayHost />
-            </OverlayErrorBoundary>
-          </StoresContext>
+          <ThemeContext value={theme}>
+            <StoresContext value={stores}>
+              {isHydrated && <RootNavigator onReady={handleNavigationReady} />}
+              <OverlayErrorBoundary>
+                <OverlayHost />
+              </OverlayErrorBoundary>
+            </StoresContext>
+          </ThemeContext>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     );

@@ -1,16 +1,19 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Colors;
 }
 
-const lightTheme: Theme = { isDark: false, colors: lightColors };
-const darkTheme: Theme = { isDark: true, colors: darkColors };
+export const lightTheme: Theme = { isDark: false, colors: lightColors };
+export const darkTheme: Theme = { isDark: true, colors: darkColors };
+
+export const ThemeContext = createContext(lightTheme);
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return use(ThemeContext);
 }
 
 /** Builds a style sheet once for each theme and returns a hook that selects the current one. */
