@@ -15,6 +15,14 @@ test('buying at the limit closes the paywall and lifts the limit, without starti
   await expect(getButton(page, 'Stop')).toBeVisible();
 });
 
+test('the paywall shows the limit and all three plans on a small phone', async ({ page }) => {
+  // 568 is what a 640-high phone has left beside its system bars.
+  await page.setViewportSize({ width: 360, height: 568 });
+  await spendAllMetronomeUses(page);
+  await getButton(page, 'Start').click();
+  await expect(page.getByRole('radiogroup', { name: 'Plan' })).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('Settings', () => {
   test.beforeEach(({ page }) => getButton(page, 'Settings').click());
 

@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import X from 'lucide-react-native/icons/x';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PaywallActions } from '@/components/plan/PaywallActions';
 import { PaywallIntro } from '@/components/plan/PaywallIntro';
@@ -9,6 +9,7 @@ import { useGoBackOnNewPlan } from '@/components/plan/useGoBackOnNewPlan';
 import { useSelectedOffer } from '@/components/plan/useSelectedOffer';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { CappedFontScale, Text } from '@/components/ui/Text';
 import type { StackParamList } from '@/routes';
 import { spacing } from '@/theme/tokens';
 
@@ -21,12 +22,14 @@ export function PaywallScreen({ navigation, route }: PaywallScreenProps) {
 
   return (
     <Screen testID="paywall" style={{ paddingBottom: bottom }}>
-      <IconButton
-        icon={X}
-        aria-label="Close"
-        onPress={() => navigation.goBack()}
-        style={styles.close}
-      />
+      <View style={styles.header}>
+        <CappedFontScale>
+          <Text role="heading" variant="heroTitle" style={styles.title}>
+            Tactwell VIP
+          </Text>
+        </CappedFontScale>
+        <IconButton icon={X} aria-label="Close" onPress={() => navigation.goBack()} />
+      </View>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <PaywallIntro limitedFeature={route.params?.limitedFeature} />
         <PlanList selectedPlan={selectedOffer?.plan} onSelect={selectPlan} />
@@ -37,6 +40,12 @@ export function PaywallScreen({ navigation, route }: PaywallScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  close: { alignSelf: 'flex-end', marginTop: spacing.sm, marginRight: spacing.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.lg,
+    paddingLeft: spacing.page,
+  },
+  title: { flex: 1 },
   content: { gap: spacing.block, paddingHorizontal: spacing.page },
 });

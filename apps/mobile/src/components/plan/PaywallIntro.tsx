@@ -17,9 +17,6 @@ export function PaywallIntro({ limitedFeature }: { limitedFeature?: Feature }) {
 
   return (
     <>
-      <Text role="heading" variant="heroTitle">
-        Tactwell VIP
-      </Text>
       {isPurchasePending && (
         <Notice
           icon={Hourglass}
