@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAppStore } from '@/hooks/useAppStore';
-import { radii, spacing } from '@/theme/tokens';
+import { radii } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 import { PresetSheet } from './PresetSheet';
 import { slotStyles } from './slotStyles';
@@ -51,11 +51,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   edited: { backgroundColor: colors.surface },
   editedDot: {
     position: 'absolute',
-    top: spacing.xs,
-    right: spacing.xs,
-    width: 7,
-    height: 7,
+    top: -3,
+    right: -3,
+    width: 14,
+    height: 14,
     borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.background,
     backgroundColor: colors.accentStroke,
   },
 }));

@@ -22,7 +22,12 @@ export function ListeningStatus() {
       <Text testID="listening-status" variant="sheetTitle" tabular style={styles.text}>
         <StatusText />
       </Text>
-      <Text variant="detail" color="textSecondary" tabular style={styles.text}>
+      <Text
+        variant="detail"
+        color={remainingUses === 0 ? 'warning' : 'textSecondary'}
+        tabular
+        style={styles.text}
+      >
         {hints.filter(Boolean).join(' · ')}
       </Text>
     </View>
