@@ -63,13 +63,17 @@ renderInto('root', <App />);
 renderInto(
   'panel',
   <>
+    <header>
+      <h2>Simulated phone</h2>
+      <p>These controls stand in for the world around the app.</p>
+    </header>
+    {recognition.panel}
+    {library.panel}
     <AudioPanel audioPlatform={audioPlatform} />
     {plan.panel}
     <DatePanel />
     <PermissionsPanel />
     <NetworkPanel />
-    {library.panel}
-    {recognition.panel}
     {account.panel}
   </>,
 );

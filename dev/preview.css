@@ -14,6 +14,17 @@ html {
   overflow: hidden;
 }
 
+/* As on a phone, text shrinks below its longest word and a drag does not select it. */
+:where([dir='auto']:not(input)) {
+  min-width: 0;
+  user-select: none;
+}
+
+/* The browser's focus ring would cover a field's error border. */
+input:focus {
+  outline-offset: 2px;
+}
+
 /*
  * On a phone a covered screen keeps its layout. React Navigation's web build removes it, and
  * FlashList then measures its rows as empty and mounts all of them.
@@ -50,23 +61,21 @@ html {
 
   #panel {
     position: absolute;
-    inset: 0 auto 0 calc(100% + 24px);
+    top: 0;
+    left: calc(100% + 24px);
     display: block;
     width: 320px;
+    max-height: 100%;
     overflow-y: auto;
+    border-radius: 20px;
+    background: light-dark(#fff, #121815);
     font:
       13px/18px Figtree-Regular,
       sans-serif;
   }
 
-  #panel section {
-    display: flex;
-    flex-wrap: wrap;
-    gap: 6px 10px;
-    margin-bottom: 10px;
-    padding: 12px 16px 16px;
-    border-radius: 20px;
-    background: light-dark(#fff, #121815);
+  #panel :is(header, summary) {
+    padding: 12px 16px;
   }
 
   #panel :is(h2, p) {
@@ -76,8 +85,30 @@ html {
 
   #panel h2 {
     font:
-      15px/24px Figtree-SemiBold,
+      17px/26px Figtree-SemiBold,
       sans-serif;
+  }
+
+  #panel :is(p, summary span) {
+    color: light-dark(#4e544d, #a7b3ae);
+    font-family: Figtree-Regular, sans-serif;
+  }
+
+  #panel summary {
+    border-top: 1px solid light-dark(#e3e3d9, #26312c);
+    font-family: Figtree-SemiBold, sans-serif;
+    cursor: pointer;
+  }
+
+  #panel summary span {
+    float: right;
+  }
+
+  #panel details > div {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 6px;
+    padding: 0 16px 16px;
   }
 
   #panel button {

@@ -1,5 +1,6 @@
 import type { AudioSystemEvent } from '@tactwell/core/audioSession';
 import { useStore } from 'zustand';
+import { PanelSection } from '../PanelSection';
 import type { SimulatedAudioPlatform } from './simulatedAudioPlatform';
 
 const EVENTS_BY_LABEL: Record<string, AudioSystemEvent> = {
@@ -17,8 +18,7 @@ export function AudioPanel({ audioPlatform }: { audioPlatform: SimulatedAudioPla
   const { notification, isScreenAwake } = useStore(audioPlatform.state);
 
   return (
-    <section>
-      <h2>Phone audio</h2>
+    <PanelSection title="Calls, headphones and lock screen">
       <p>
         Notification: {notification ? `${notification.title}, ${notification.subtitle}` : 'none'}
       </p>
@@ -30,6 +30,6 @@ export function AudioPanel({ audioPlatform }: { audioPlatform: SimulatedAudioPla
       ))}
       <button onClick={audioPlatform.pressPrevious}>Lock screen: previous</button>
       <button onClick={audioPlatform.pressNext}>Lock screen: next</button>
-    </section>
+    </PanelSection>
   );
 }

@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { PanelSection } from '../PanelSection';
 import { deleteFiles } from './browserFileStorage';
 import { generateDeviceSongs } from './deviceSongs';
 import { deviceState } from './simulatedMediaLibrary';
@@ -8,9 +9,7 @@ const SONG_COUNTS = [1_700, 17_000];
 export function LibraryPanel() {
   const { assets } = useStore(deviceState);
   return (
-    <section>
-      <h2>Songs on the phone</h2>
-      <p>A scan finds {assets.length}</p>
+    <PanelSection title="Songs on the phone" status={String(assets.length)}>
       {SONG_COUNTS.map((count) => (
         <button
           key={count}
@@ -20,6 +19,6 @@ export function LibraryPanel() {
         </button>
       ))}
       <button onClick={() => void deleteFiles('')}>Erase all audio files</button>
-    </section>
+    </PanelSection>
   );
 }

@@ -1,5 +1,6 @@
 import { PLANS, type Plan } from '@tactwell/core/plan';
 import { useStore } from 'zustand';
+import { PanelSection } from '../PanelSection';
 import type { SimulatedBilling } from './simulatedBilling';
 
 const PURCHASE_OUTCOMES = ['completed', 'pending', 'cancelled'] as const;
@@ -13,8 +14,7 @@ export function BillingPanel({ billing }: { billing: SimulatedBilling }) {
   }
 
   return (
-    <section>
-      <h2>App store</h2>
+    <PanelSection title="App store" status={isReachable ? 'connected' : 'disconnected'}>
       <p>
         Owned:{' '}
         {subscription
@@ -39,6 +39,6 @@ export function BillingPanel({ billing }: { billing: SimulatedBilling }) {
       <button onClick={() => billing.state.setState({ isReachable: !isReachable })}>
         {isReachable ? 'Disconnect store' : 'Connect store'}
       </button>
-    </section>
+    </PanelSection>
   );
 }

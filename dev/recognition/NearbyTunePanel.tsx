@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { PanelSection } from '../PanelSection';
 import { DEMO_TRACKS, UNKNOWN_TUNE_SEED } from '../tunes/demoTracks';
 import { nearbyState, playNearbyTune, stopNearbyTune } from './nearbyTune';
 
@@ -7,8 +8,10 @@ const TUNES = [...DEMO_TRACKS, { seed: UNKNOWN_TUNE_SEED, title: 'Unknown tune' 
 export function NearbyTunePanel() {
   const { tune } = useStore(nearbyState);
   return (
-    <section>
-      <h2>Tune playing nearby</h2>
+    <PanelSection
+      title="Tune playing nearby"
+      status={TUNES.find(({ seed }) => seed === tune?.seed)?.title ?? 'none'}
+    >
       <p>Recognize hears {tune ? 'the tune directly' : 'the browser’s microphone'}.</p>
       {TUNES.map(({ seed, title }) => {
         const isPlaying = seed === tune?.seed;
@@ -19,6 +22,6 @@ export function NearbyTunePanel() {
         );
       })}
       {tune && <audio src={tune.objectUrl} autoPlay loop />}
-    </section>
+    </PanelSection>
   );
 }

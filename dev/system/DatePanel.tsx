@@ -1,5 +1,6 @@
 import { flushSync } from 'react-dom';
 import { useStore } from 'zustand';
+import { PanelSection } from '../PanelSection';
 import { dateState } from './simulatedDate';
 
 const BACKGROUND_DURATION_MS = 100;
@@ -22,12 +23,10 @@ function setOffsetDays(offsetDays: number): void {
 export function DatePanel() {
   const { offsetDays } = useStore(dateState);
   return (
-    <section>
-      <h2>Date</h2>
-      <p>Days ahead: {offsetDays}</p>
+    <PanelSection title="Date" status={offsetDays === 0 ? 'today' : `today + ${offsetDays}`}>
       <button onClick={() => setOffsetDays(offsetDays + 1)}>Add a day</button>
       <button onClick={() => setOffsetDays(0)}>Reset the date</button>
       <button onClick={leaveAndReturnToApp}>Leave and return</button>
-    </section>
+    </PanelSection>
   );
 }

@@ -1,11 +1,14 @@
 import { useStore } from 'zustand';
+import { PanelSection } from '../PanelSection';
 import { permissionState } from './simulatedPermissions';
 
 export function PermissionsPanel() {
   const { microphone, mediaLibrary, settingsOpenCount } = useStore(permissionState);
   return (
-    <section>
-      <h2>Permissions</h2>
+    <PanelSection
+      title="Permissions"
+      status={microphone && mediaLibrary ? 'allowed' : 'restricted'}
+    >
       <p>System settings opened: {settingsOpenCount}</p>
       <button onClick={() => permissionState.setState({ microphone: !microphone })}>
         {microphone ? 'Deny microphone' : 'Allow microphone'}
@@ -13,6 +16,6 @@ export function PermissionsPanel() {
       <button onClick={() => permissionState.setState({ mediaLibrary: !mediaLibrary })}>
         {mediaLibrary ? 'Deny media library' : 'Allow media library'}
       </button>
-    </section>
+    </PanelSection>
   );
 }
