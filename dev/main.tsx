@@ -65,7 +65,7 @@ renderInto(
   <>
     <header>
       <h2>Simulated phone</h2>
-      <p>These controls stand in for the world around the app.</p>
+      <p>Control what happens outside the app.</p>
     </header>
     {recognition.panel}
     {library.panel}

@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   label: { flexGrow: 1, flexShrink: 1 },
-  value: { flexShrink: 1, textAlign: 'right' },
+  value: { maxWidth: '55%', textAlign: 'right' },
 });
