@@ -2,7 +2,7 @@ import Music from 'lucide-react-native/icons/music';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Spinner';
-import { Text } from '@/components/ui/Text';
+import { CappedFontScale, Text } from '@/components/ui/Text';
 import { useAppStore } from '@/hooks/useAppStore';
 import { formatSongCount } from '@/stores/library/songCount';
 import { spacing } from '@/theme/tokens';
@@ -34,16 +34,19 @@ export function SongLibrary() {
 
   return (
     <>
-      <View style={[styles.row, styles.actions]}>
-        <ScanButton variant="outlined" style={styles.action} />
-        <ImportButton variant="outlined" style={styles.action} />
-      </View>
-      <View style={styles.row}>
-        <Text variant="detail" color="textSecondary" tabular>
-          {formatSongCount(songCount)}
-        </Text>
-        <SortButton />
-      </View>
+      <CappedFontScale>
+        {' '}
+        <View style={[styles.row, styles.actions]}>
+          <ScanButton variant="outlined" style={styles.action} />
+          <ImportButton variant="outlined" style={styles.action} />
+        </View>
+        <View style={styles.row}>
+          <Text variant="detail" color="textSecondary" tabular>
+            {formatSongCount(songCount)}
+          </Text>
+          <SortButton />
+        </View>
+      </CappedFontScale>
       <SongList />
     </>
   );

@@ -47,6 +47,7 @@ export function TapButton({ size }: TransportButtonProps) {
       accessibilityHint="Tap repeatedly to set the tempo"
       icon={Pointer}
       size={size}
+      singleLine
       touchSoundDisabled
       onPressIn={handlePressIn}
       onPress={handlePress}

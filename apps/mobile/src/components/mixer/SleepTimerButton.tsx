@@ -16,6 +16,7 @@ export function SleepTimerButton({ size }: TransportButtonProps) {
       aria-label={countdown ? `Sleep timer, ${countdown} left` : 'Sleep timer'}
       icon={Moon}
       size={size}
+      singleLine
       onPress={() => openOverlay(<SleepTimerSheet />)}
     />
   );

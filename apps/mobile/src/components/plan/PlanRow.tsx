@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.block,
     paddingHorizontal: spacing.card,
+    paddingVertical: spacing.sm,
   },
   name: { flex: 1 },
   price: { alignItems: 'flex-end' },

@@ -33,6 +33,8 @@ export interface ButtonProps extends Omit<TouchableOpacityProps, 'children'> {
   trailingIcon?: LucideIcon;
   /** Shows a spinner instead of `icon` and ignores presses. */
   loading?: boolean;
+  /** Shrinks a label that does not fit instead of wrapping it, so the height never changes. */
+  singleLine?: boolean;
 }
 
 export function Button({
@@ -43,6 +45,7 @@ export function Button({
   iconFilled,
   trailingIcon,
   loading = false,
+  singleLine = false,
   onPress,
   ...props
 }: ButtonProps) {
@@ -55,7 +58,15 @@ export function Button({
       <View style={[styles.pill, styles[variant], { minHeight, gap }]}>
         {loading && <Spinner color={color} />}
         {icon && !loading && <Icon icon={icon} color={color} size={iconSize} filled={iconFilled} />}
-        <Text variant={textVariant} weight="semiBold" color={color} tabular style={styles.label}>
+        <Text
+          variant={textVariant}
+          weight="semiBold"
+          color={color}
+          tabular
+          numberOfLines={singleLine ? 1 : undefined}
+          adjustsFontSizeToFit={singleLine}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} color={color} size={iconSize} />}

@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.block,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.sm },
 });
