@@ -5,7 +5,10 @@ import { encodePosting } from '../fingerprint/postings.ts';
 
 export async function findPostings(database: Database, hashes: number[]) {
   const { rows } = await database.query<[hash: number, postings: Buffer]>({
-    text: 'SELECT hash, postings FROM landmark_index WHERE hash = ANY ($1)',
+    // Without the subquery, the planner estimates each of thousands of hashes, and may then
+    // choose to scan the whole table.
+    text: `SELECT hash, postings FROM landmark_index
+           WHERE hash = ANY (ARRAY(SELECT unnest($1::integer[])))`,
     values: [hashes],
     rowMode: 'array',
   });
