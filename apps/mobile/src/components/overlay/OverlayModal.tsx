@@ -1,5 +1,5 @@
 import { useKeyboard } from '@react-native-community/hooks';
-import { useEffect, useMemo, type PropsWithChildren } from 'react';
+import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -40,6 +40,14 @@ export function OverlayModal({ overlay, children }: PropsWithChildren<{ overlay:
     return () => clearTimeout(timer);
   }, [isClosing, progress, removeClosedOverlay]);
 
+  // An opening overlay ignores touches, or a double tap would close it or press one of its controls.
+  const [interactiveOverlayId, setInteractiveOverlayId] = useState<number>();
+  useEffect(() => {
+    const timer = setTimeout(() => setInteractiveOverlayId(overlay.id), durationsMs.overlayIn);
+    return () => clearTimeout(timer);
+  }, [overlay.id]);
+  const isInteractive = interactiveOverlayId === overlay.id && !isClosing;
+
   const currentOverlay = useMemo(
     () => ({ progress, closeOverlay: () => closeOverlay(overlay.id) }),
     [progress, closeOverlay, overlay.id],
@@ -60,7 +68,7 @@ export function OverlayModal({ overlay, children }: PropsWithChildren<{ overlay:
           onAccessibilityEscape={currentOverlay.closeOverlay}
           style={[
             styles.content,
-            isClosing && styles.closing,
+            !isInteractive && styles.inert,
             { marginTop: top, marginBottom: keyboardInset },
           ]}
         >
@@ -75,5 +83,5 @@ export function OverlayModal({ overlay, children }: PropsWithChildren<{ overlay:
 const useStyles = createThemedStyles(({ colors }) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   content: { flex: 1 },
-  closing: { pointerEvents: 'none' },
+  inert: { pointerEvents: 'none' },
 }));
