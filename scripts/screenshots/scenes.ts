@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { DEMO_TRACK_WITH_ALL_LINKS } from '../../dev/tunes/demoTracks.ts';
-import { chooseSortOption, getSongRows, scanDevice } from '../../test/library/libraryActions.ts';
+import { importSamples, scanDevice } from '../../test/library/libraryActions.ts';
 import { chooseClickOption, savePreset, setBpm } from '../../test/metronome/metronomeActions.ts';
 import { saveMix, startCustomTimer, turnOnSound } from '../../test/mixer/mixerActions.ts';
 import { getResultCard, playNearbyTune } from '../../test/recognition/recognitionActions.ts';
-import { getButton, openTab, pressPanelButton } from '../../test/support/appActions.ts';
+import { getButton, openTab } from '../../test/support/appActions.ts';
 
 export interface Scene {
   colorScheme: 'light' | 'dark';
@@ -28,10 +28,9 @@ async function prepareMetronome(page: Page): Promise<void> {
 
 async function prepareMusic(page: Page): Promise<void> {
   await openTab(page, 'Music');
-  await pressPanelButton(page, 'Simulate 1700');
   await scanDevice(page);
-  await chooseSortOption(page, 'Artist');
-  await getSongRows(page).nth(2).click();
+  await importSamples(page, 'field-notes.wav', 'night-bus.opus');
+  await getButton(page, /^Copper Stairwell/).click();
   await page.waitForFunction('document.querySelector("body > audio")?.currentTime > 8');
 }
 
