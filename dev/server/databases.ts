@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { userInfo } from 'node:os';
 import pg from 'pg';
 import { readEnvironment } from '../../apps/server/src/config.ts';
 import { createDatabasePool } from '../../apps/server/src/database/database.ts';
@@ -14,12 +13,11 @@ const SETUP_ADVICE =
 
 /** Returns `DATABASE_URL`, or else connects as psql does: the local socket and your user name. */
 function getDevelopmentDatabaseUrl(): string {
-  const { DATABASE_URL, PGHOST, PGUSER } = readEnvironment();
+  const { DATABASE_URL, PGHOST } = readEnvironment();
   if (DATABASE_URL) return DATABASE_URL;
 
   const parameters = new URLSearchParams({
     host: PGHOST ?? (existsSync(LINUX_SOCKET_DIRECTORY) ? LINUX_SOCKET_DIRECTORY : '/tmp'),
-    user: PGUSER ?? userInfo().username,
   });
   return `postgresql:///tactwell_dev?${parameters.toString()}`;
 }

@@ -1,3 +1,4 @@
+import { userInfo } from 'node:os';
 import pg from 'pg';
 
 export type Database = pg.Pool;
@@ -6,6 +7,9 @@ const CONNECTION_TIMEOUT_MS = 5000;
 
 /** Returns a connection pool, which connects on its first query. */
 export function createDatabasePool(databaseUrl: string): Database {
+  // For a URL without a user, pg reads only $USER, which containers and cron leave unset.
+  if (!new pg.Client(databaseUrl).user) pg.defaults.user = userInfo().username;
+
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
