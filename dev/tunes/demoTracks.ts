@@ -27,7 +27,7 @@ export const DEMO_TRACK_WITH_VIDEO_LINK: DemoTrack = {
   links: { youtube: 'https://www.youtube.com/results?search_query=Last+Tram+Home' },
 };
 
-export const DEMO_TRACK_WITHOUT_LINKS: DemoTrack = {
+const DEMO_TRACK_WITHOUT_LINKS: DemoTrack = {
   seed: 3,
   title: 'Kitchen Radio',
   artist: 'North Stairs',

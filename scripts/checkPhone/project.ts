@@ -6,7 +6,7 @@ import { globSync } from 'tinyglobby';
 export const PLATFORMS = ['android', 'ios'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
-export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 export const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile');
 export const NODE_MODULES_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules');
 export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache/phone');

@@ -1,7 +1,7 @@
 import { jest } from '@jest/globals';
 import { NativeModules } from 'react-native';
 
-export const permissionsModule = {
+const permissionsModule = {
   request: jest.fn(async () => 'granted'),
   openSettings: jest.fn(async () => {}),
 };

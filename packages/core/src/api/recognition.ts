@@ -14,13 +14,13 @@ export const httpsUrlSchema = z
 const optionalTextSchema = requiredTextSchema.optional().catch(undefined);
 const optionalUrlSchema = httpsUrlSchema.optional().catch(undefined);
 
-export const trackLinksSchema = z.object({
+const trackLinksSchema = z.object({
   appleMusic: optionalUrlSchema,
   shazam: optionalUrlSchema,
   youtube: optionalUrlSchema,
 });
 
-export const trackDetailsSchema = z.object({
+const trackDetailsSchema = z.object({
   title: requiredTextSchema,
   artist: requiredTextSchema.catch('Unknown artist'),
   album: optionalTextSchema,

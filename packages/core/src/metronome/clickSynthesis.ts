@@ -1,7 +1,7 @@
 import type { ClickSound } from './settings.ts';
 
 /** Shorter than the minimum click spacing of 50 ms, so silence precedes every beat. */
-export const CLICK_DURATION_SECONDS = 0.045;
+const CLICK_DURATION_SECONDS = 0.045;
 
 /** No click exceeds this amplitude. The rest of full scale is headroom for the mixer. */
 export const MAX_CLICK_AMPLITUDE = 0.6;
