@@ -55,7 +55,14 @@ export function Button({
 
   return (
     <Touchable aria-busy={loading} onPress={loading ? undefined : onPress} {...props}>
-      <View style={[styles.pill, styles[variant], { minHeight, gap }]}>
+      <View
+        style={[
+          styles.pill,
+          styles[variant],
+          singleLine && styles.singleLinePill,
+          { minHeight, gap },
+        ]}
+      >
         {loading && <Spinner color={color} />}
         {icon && !loading && <Icon icon={icon} color={color} size={iconSize} filled={iconFilled} />}
         <Text
@@ -83,6 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.block,
     borderRadius: radii.pill,
   },
+  singleLinePill: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1, textAlign: 'center' },
   primary: { backgroundColor: colors.accentFill },
   secondary: { backgroundColor: colors.containerHigh },
