@@ -13,6 +13,7 @@ import { createPlanStandIns } from './plan/createPlanStandIns';
 import { createBrowserSongPlayer } from './player/browserSongPlayer';
 import { createRecognitionStandIns } from './recognition/createRecognitionStandIns';
 import { createAccountStandIns } from './account/createAccountStandIns';
+import { suppressClickThrough } from './suppressClickThrough';
 import { DatePanel } from './system/DatePanel';
 import { NetworkPanel } from './system/NetworkPanel';
 import { PermissionsPanel } from './system/PermissionsPanel';
@@ -58,6 +59,8 @@ const App = createApp({
   ...recognition.services,
   ...account.services,
 });
+
+document.addEventListener('touchend', suppressClickThrough);
 
 renderInto('root', <App />);
 renderInto(
