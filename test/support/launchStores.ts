@@ -13,6 +13,11 @@ import { createFakeFetch } from './fakeFetch.ts';
 import { createMemoryStorage } from './memoryStorage.ts';
 import { createOfflineAudio } from './offlineAudio.ts';
 
+/** Returns a reproducible version 4 UUID. */
+export function formatUuid(serialNumber) {
+  return `00000000-0000-4000-8000-${String(serialNumber).padStart(12, '0')}`;
+}
+
 /** Launches the app without its screens. Pass an earlier launch's `storage` to relaunch. */
 export async function launchStores({
   audio = createOfflineAudio(),

@@ -4,7 +4,7 @@ import { createSimulatedAudioPlatform } from '@dev/audio/simulatedAudioPlatform.
 import { createSimulatedBilling, INITIAL_STORE_STATE } from '@dev/plan/simulatedBilling.ts';
 import { createMemoryFileStorage } from '../../library/memoryFileStorage.ts';
 import { createFakeSongPlayer } from '../../player/fakeSongPlayer.ts';
-import { launchStores } from '../../support/launchStores.ts';
+import { formatUuid, launchStores } from '../../support/launchStores.ts';
 import { createFaultyStorage } from './faultyStorage.ts';
 import { createLatency } from './latency.ts';
 import { createRecognitionFetch, createRecorder } from './recognitionDevices.ts';
@@ -56,8 +56,7 @@ export async function launchApp(device, random) {
     permissions: { requestPermission: device.latency.delayFunction(() => true) },
     recorder: createRecorder(device, random),
     fetch: createRecognitionFetch(device, random),
-    createId: () =>
-      `00000000-0000-4000-8000-${String(random.drawUniqueInteger()).padStart(12, '0')}`,
+    createId: () => formatUuid(random.drawUniqueInteger()),
   });
   await device.latency.waitUntilIdle();
   return launch;
