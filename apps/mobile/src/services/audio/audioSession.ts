@@ -92,10 +92,14 @@ export function createAudioSession(platform: AudioPlatform): AudioSession {
     notification.update();
   }
 
+  function releaseOutput(): void {
+    output.releaseUnused().catch((error: unknown) => logFailure('release the audio output', error));
+  }
+
   function applyAndRelease(transition: AudioSessionTransition): void {
     applyTransition(transition)
-      .then(output.releaseUnused)
-      .catch((error: unknown) => logFailure('release the audio output', error));
+      .then(releaseOutput)
+      .catch((error: unknown) => logFailure('update the audio session', error));
   }
 
   async function activate(id: AudioClientId): Promise<boolean> {
@@ -104,7 +108,11 @@ export function createAudioSession(platform: AudioPlatform): AudioSession {
       await applyTransition(activateClient(state, id));
       // A later transition may have interrupted another client meanwhile.
       await pendingStops;
-      if (!state.activeClients.includes(id)) return false;
+      if (!state.activeClients.includes(id)) {
+        // The clients that this start interrupted may have left the output running.
+        releaseOutput();
+        return false;
+      }
 
       // Requested on every start, because another app may have taken focus for good.
       if (getFocusHolder(state) === 'platform') platform.setFocusHeld(true);
