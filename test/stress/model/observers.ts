@@ -18,10 +18,8 @@ export function observeDevice(world) {
 function isQueueExhausted({ app, device }) {
   const { songIds, currentIndex, mode } = app.player.getState().queue;
   const { songsById } = app.library.getState();
-  return (
-    (mode === 'sequential' && currentIndex === songIds.length - 1) ||
-    songIds.every((id) => device.missingFileUris.includes(songsById.get(id)?.fileUri))
-  );
+  const nextIds = mode === 'sequential' ? songIds.slice(currentIndex + 1) : songIds;
+  return nextIds.every((id) => device.missingFileUris.includes(songsById.get(id)?.fileUri));
 }
 
 function observeStatus(store, status, { onEnter, onLeave }) {

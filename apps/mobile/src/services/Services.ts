@@ -11,7 +11,8 @@ import type { RecognitionServices } from './recognition/RecognitionServices';
 import type { KeyValueStorage } from './records/KeyValueStorage';
 
 /** Everything the app needs from its host. Each entry point builds its own. */
-export interface Services extends LibraryServices, MixerServices, RecognitionServices, AccountServices {
+export interface Services
+  extends LibraryServices, MixerServices, RecognitionServices, AccountServices {
   config: AppConfig;
   storage: KeyValueStorage;
   audioPlatform: AudioPlatform;

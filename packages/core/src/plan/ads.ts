@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { defineRecord } from '../records/index.ts';
 import { MINUTE_MS, timestampSchema } from '../time/index.ts';
 

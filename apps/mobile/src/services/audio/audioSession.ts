@@ -54,6 +54,8 @@ export function createAudioSession(platform: AudioPlatform): AudioSession {
   let state = IDLE_AUDIO_SESSION;
   let pendingStops = Promise.resolve();
   let activationCount = 0;
+  /** True while the player is stopping and still holds the focus that the platform is to take. */
+  let isFocusHandoverPending = false;
   const handlersByClient = new Map<AudioClientId, AudioClientHandlers>();
   const isDuplicateCommand = createDuplicateCommandFilter();
   const output = createAudioOutput(platform, () => state);
@@ -67,11 +69,21 @@ export function createAudioSession(platform: AudioPlatform): AudioSession {
     pendingStops = Promise.allSettled([pendingStops, stop]).then(() => undefined);
   }
 
+  /** Also waits for the stops that begin meanwhile. */
+  async function waitForStops(): Promise<void> {
+    const stops = pendingStops;
+    await stops;
+    if (pendingStops !== stops) await waitForStops();
+  }
+
   /** Resolves when every client that is stopping has stopped. */
   async function applyTransition(transition: AudioSessionTransition): Promise<void> {
     const { clientsToInterrupt = [], clientsToResume = [] } = transition;
     const previousState = state;
     state = transition.state;
+    isFocusHandoverPending =
+      getFocusHolder(state) === 'platform' &&
+      (isFocusHandoverPending || getFocusHolder(previousState) === 'player');
 
     if (getFocusHolder(previousState) === 'platform' && getFocusHolder(state) !== 'platform') {
       platform.setFocusHeld(false);
@@ -83,10 +95,11 @@ export function createAudioSession(platform: AudioPlatform): AudioSession {
     for (const id of clientsToInterrupt) addPendingStop(interruptClient(id));
     // A resuming client is active from now, so that an event during the stops reaches it too.
     for (const id of clientsToResume) handlersByClient.get(id)?.onResume?.();
-    await pendingStops;
+    await waitForStops();
 
     // Not earlier: a play command in flight would take focus back, which looks like a call.
-    if (getFocusHolder(previousState) === 'player' && getFocusHolder(state) === 'platform') {
+    if (isFocusHandoverPending) {
+      isFocusHandoverPending = false;
       platform.setFocusHeld(true);
     }
     notification.update();
@@ -106,8 +119,6 @@ export function createAudioSession(platform: AudioPlatform): AudioSession {
     activationCount++;
     try {
       await applyTransition(activateClient(state, id));
-      // A later transition may have interrupted another client meanwhile.
-      await pendingStops;
       if (!state.activeClients.includes(id)) {
         // The clients that this start interrupted may have left the output running.
         releaseOutput();
@@ -131,7 +142,7 @@ export function createAudioSession(platform: AudioPlatform): AudioSession {
 
   function handleEvent(event: AudioSystemEvent, source: FocusHolder): void {
     if (isDuplicateCommand(event, source)) return;
-    applyAndRelease(applySystemEvent(state, event, source));
+    applyAndRelease(applySystemEvent(state, event, isFocusHandoverPending ? 'platform' : source));
   }
 
   platform.addEventListener((event) => handleEvent(event, 'platform'));

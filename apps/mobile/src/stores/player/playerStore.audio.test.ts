@@ -75,3 +75,12 @@ describe.each([
     expect(listSounds(app)).toEqual(['B', 'metronome']);
   });
 });
+
+it('stops the metronome on a call that begins while the song is pausing', async () => {
+  const app = await launchPlayer();
+  await startSong(app);
+  await startMetronome(app);
+  app.getState().pausePlayback();
+  await app.platformActions.raiseEvent({ type: 'interruptionBegan' });
+  expect(listSounds(app)).toEqual([]);
+});
