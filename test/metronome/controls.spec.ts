@@ -1,4 +1,4 @@
-import { getButton } from '../support/appActions.ts';
+import { getButton, openTab } from '../support/appActions.ts';
 import { expect, test } from '../support/browserTest.ts';
 import { chooseClickOption, pickClickOption, setBpm } from './metronomeActions.ts';
 
@@ -69,4 +69,44 @@ test('closes the options sheet on a downward drag', async ({ page }) => {
   await page.mouse.move(160, 800, { steps: 8 });
   await page.mouse.up();
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test.describe('while playing', () => {
+  test.beforeEach(async ({ page }) => {
+    await setBpm(page, 300);
+    await getButton(page, 'Start').click();
+    await expect(page.getByTestId('beat-active')).toHaveCount(1);
+  });
+
+  /** Counts one second of DOM changes, inside the beat indicator and outside it. */
+  function countMutations(page) {
+    return page.getByTestId('beat-indicator').evaluate(async (indicator) => {
+      const counts = { inside: 0, outside: 0 };
+      const observer = new MutationObserver((mutations) => {
+        for (const { target } of mutations)
+          counts[indicator.contains(target) ? 'inside' : 'outside']++;
+      });
+      // The first wait lets the feedback of the last press finish.
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+      observer.observe(document.getElementById('root'), {
+        subtree: true,
+        childList: true,
+        attributes: true,
+        characterData: true,
+      });
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+      return counts;
+    });
+  }
+
+  test('a beat redraws only the indicator', async ({ page }) => {
+    const { inside, outside } = await countMutations(page);
+    expect(inside).toBeGreaterThan(0);
+    expect(outside).toBe(0);
+  });
+
+  test('the indicator is not drawn behind another tab', async ({ page }) => {
+    await openTab(page, 'Noise');
+    expect((await countMutations(page)).inside).toBe(0);
+  });
 });

@@ -4,6 +4,7 @@ import {
   captureSeconds,
   getCapturedOnsetTimes,
   installAudioCapture,
+  waitForSuspendedContext,
 } from '../support/audioCapture.ts';
 import { expect, test } from '../support/browserTest.ts';
 import { getMaxGridErrorMs, getRelativeTimesMs } from '../support/onsets.ts';
@@ -57,7 +58,7 @@ test('is silent after Stop', async ({ page }) => {
   const stopTime = await page.evaluate(() => audioCapture.getContext().currentTime);
 
   // A suspended context would hide a source that was left running.
-  await page.waitForFunction(() => audioCapture.getContext().state === 'suspended');
+  await waitForSuspendedContext(page);
   await page.evaluate(() => audioCapture.getContext().resume());
   await captureSeconds(page, 1);
 

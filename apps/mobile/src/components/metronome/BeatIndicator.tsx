@@ -23,7 +23,7 @@ export function BeatIndicator({ layout }: { layout: MetronomeLayout }) {
   const { beatsPerBar, subdivision } = position?.pattern ?? settings;
 
   return (
-    <View style={{ gap: isCompact ? spacing.xs : spacing.lg }}>
+    <View testID="beat-indicator" style={{ gap: isCompact ? spacing.xs : spacing.lg }}>
       <StatusLine position={position} isCompact={isCompact} />
       <View aria-hidden onLayout={handleLayout} style={{ height: indicatorHeight }}>
         {size && (

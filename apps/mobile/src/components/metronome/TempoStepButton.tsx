@@ -1,4 +1,4 @@
-import { clampBpm, MAX_BPM, MIN_BPM } from '@tactwell/core/metronome';
+import { MAX_BPM, MIN_BPM } from '@tactwell/core/metronome';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef } from 'react';
@@ -22,19 +22,23 @@ interface TempoStepButtonProps {
 /** Changes the tempo by 1 BPM on a press, and repeatedly while it is held. */
 export function TempoStepButton({ direction, size }: TempoStepButtonProps) {
   const { icon, label, bpmStep, bpmLimit } = DIRECTIONS[direction];
-  const bpm = useAppStore('metronome', (state) => state.settings.bpm);
-  const changeSettings = useAppStore('metronome', (state) => state.changeSettings);
-  const adjustSettings = useAppStore('metronome', (state) => state.adjustSettings);
+  const isAtLimit = useAppStore('metronome', (state) => state.settings.bpm === bpmLimit);
+  const stepTempo = useAppStore('metronome', (state) => state.stepTempo);
   const commitSettings = useAppStore('metronome', (state) => state.commitSettings);
   const repeatTimer = useRef<ReturnType<typeof setInterval>>(undefined);
-  const nextBpm = clampBpm(bpm + bpmStep);
 
   useEffect(() => () => clearInterval(repeatTimer.current), []);
 
   const repeatStep = useLatestCallback(() => {
-    adjustSettings({ bpm: nextBpm });
-    if (nextBpm === bpmLimit) stopRepeating();
+    // A button that becomes disabled during a hold may get no press-out event.
+    if (isAtLimit) stopRepeating();
+    else stepTempo(bpmStep);
   });
+
+  function stepOnce() {
+    stepTempo(bpmStep);
+    commitSettings();
+  }
 
   function startRepeating() {
     repeatTimer.current = setInterval(repeatStep, REPEAT_INTERVAL_MS);
@@ -52,9 +56,9 @@ export function TempoStepButton({ direction, size }: TempoStepButtonProps) {
       aria-label={label}
       size={size}
       backgroundColor="containerOnSurface"
-      disabled={bpm === bpmLimit}
+      disabled={isAtLimit}
       delayLongPress={REPEAT_DELAY_MS}
-      onPress={() => changeSettings({ bpm: nextBpm })}
+      onPress={stepOnce}
       onLongPress={startRepeating}
       onPressOut={stopRepeating}
     />

@@ -1,4 +1,5 @@
 import {
+  clampBpm,
   DEFAULT_METRONOME_SETTINGS,
   formatTimeSignature,
   metronomeSettingsRecord,
@@ -27,6 +28,8 @@ interface MetronomeActions {
   changeSettings: (changes: Partial<MetronomeSettings>) => void;
   /** Like `changeSettings` for a drag or a hold: commits are throttled until `commitSettings`. */
   adjustSettings: (changes: Partial<MetronomeSettings>) => void;
+  /** Adds `bpmDelta` to the tempo, within its limits, through `adjustSettings`. */
+  stepTempo: (bpmDelta: number) => void;
   /** Passes the current settings to the engine, the notification and storage. */
   commitSettings: () => void;
   /** Replaces all settings. A running metronome switches to them on its next bar. */
@@ -121,6 +124,10 @@ export function createMetronomeStore(dependencies: StoreDependencies): Metronome
       adjustSettings(changes) {
         mergeSettings(changes);
         commitSettingsThrottled();
+      },
+
+      stepTempo(bpmDelta) {
+        get().adjustSettings({ bpm: clampBpm(get().settings.bpm + bpmDelta) });
       },
 
       commitSettings,
