@@ -1,10 +1,10 @@
 import { jest } from '@jest/globals';
+import { DAY_MS } from '@tactwell/core/time';
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 
 const SETTLE_TIME_MS = 1000;
-const DAY_MS = 24 * 60 * 60 * 1000;
 const LAYOUT = { x: 0, y: 0, width: 390, height: 640 };
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');

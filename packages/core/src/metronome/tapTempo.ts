@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../time/index.ts';
 import { clampBpm } from './settings.ts';
 
 export const TAP_TIMEOUT_MS = 2000;
@@ -16,5 +17,5 @@ export function calculateTapBpm(tapTimesMs: readonly number[]): number | null {
   if (intervalCount < 1) return null;
 
   const durationMs = Math.max(...tapTimesMs) - Math.min(...tapTimesMs);
-  return clampBpm((60_000 * intervalCount) / durationMs);
+  return clampBpm((MINUTE_MS * intervalCount) / durationMs);
 }

@@ -1,4 +1,5 @@
 import { clamp } from '../math/index.ts';
+import { MINUTE_MS } from '../time/index.ts';
 
 export const MIN_TIMER_MINUTES = 1;
 export const MAX_TIMER_MINUTES = 240;
@@ -14,7 +15,7 @@ export interface SleepTimer {
 }
 
 export function createSleepTimer(durationMinutes: number, now: Date): SleepTimer {
-  return { durationMinutes, endsAt: new Date(now.getTime() + durationMinutes * 60_000) };
+  return { durationMinutes, endsAt: new Date(now.getTime() + durationMinutes * MINUTE_MS) };
 }
 
 export function getRemainingSeconds({ endsAt }: SleepTimer, now: Date): number {

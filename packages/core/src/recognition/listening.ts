@@ -1,10 +1,11 @@
 import { recognizeResponseSchema, type RecognizedTrack } from '../api/index.ts';
+import { MINUTE_MS } from '../time/index.ts';
 
 export type ListeningMode = 'once' | 'keepListening';
 
 export const SAMPLE_DURATION_MS = 10_000;
 export const CYCLE_INTERVAL_MS = 15_000;
-const MAX_RUN_DURATION_MS = 10 * 60_000;
+const MAX_RUN_DURATION_MS = 10 * MINUTE_MS;
 
 /** How one recording and its request ended. `cancelled` means stopped before it was sent. */
 export type AttemptOutcome =

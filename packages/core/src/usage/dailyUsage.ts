@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineRecord } from '../records/index.ts';
+import { MINUTE_MS } from '../time/index.ts';
 
 export const FEATURES = ['music', 'recognize', 'noise', 'metronome'] as const;
 export const DAILY_USE_LIMIT = 10;
@@ -24,7 +25,7 @@ export const dailyUsageRecord = defineRecord({
 });
 
 function formatLocalDate(now: Date): string {
-  const localTimeMs = now.getTime() - now.getTimezoneOffset() * 60_000;
+  const localTimeMs = now.getTime() - now.getTimezoneOffset() * MINUTE_MS;
   return new Date(localTimeMs).toISOString().slice(0, 10);
 }
 
