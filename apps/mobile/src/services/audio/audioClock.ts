@@ -1,4 +1,5 @@
 import type { BaseAudioContext } from 'react-native-audio-api';
+import { createBufferSource } from './bufferSource';
 
 export function getCurrentFrame(context: BaseAudioContext): number {
   return Math.round(context.currentTime * context.sampleRate);
@@ -15,7 +16,9 @@ export function convertFramesToSeconds(frames: number, sampleRate: number): numb
  */
 export function waitForAudioTime(context: BaseAudioContext, seconds: number): Promise<void> {
   return new Promise((resolve) => {
-    const silence = context.createBufferSource();
+    const { sampleRate } = context;
+    const buffer = context.createBuffer(1, Math.ceil(seconds * sampleRate), sampleRate);
+    const silence = createBufferSource(context, buffer, { loop: false });
     // The timer's closure also keeps the node referenced, without which its event is never sent.
     const timer = setTimeout(handleElapsed, 2 * seconds * 1000);
     function handleElapsed() {
@@ -24,11 +27,6 @@ export function waitForAudioTime(context: BaseAudioContext, seconds: number): Pr
       resolve();
     }
 
-    silence.buffer = context.createBuffer(
-      1,
-      Math.ceil(seconds * context.sampleRate),
-      context.sampleRate,
-    );
     silence.onEnded = handleElapsed;
     silence.connect(context.destination);
     silence.start();
