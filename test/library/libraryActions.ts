@@ -11,11 +11,18 @@ export async function launchOnMusicTab(page: Page): Promise<void> {
   await openTab(page, 'Music');
 }
 
-export async function importSamples(page: Page, ...fileNames: string[]): Promise<void> {
+export async function importFiles(
+  page: Page,
+  files: { name: string; mimeType: string; buffer: Buffer }[],
+): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Import files').click();
-  const files = fileNames.map((name) => ({ name, mimeType: '', buffer: readSample(name) }));
   await (await fileChooser).setFiles(files);
+}
+
+export function importSamples(page: Page, ...fileNames: string[]): Promise<void> {
+  const files = fileNames.map((name) => ({ name, mimeType: '', buffer: readSample(name) }));
+  return importFiles(page, files);
 }
 
 export async function scanDevice(page: Page): Promise<void> {

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { encodeWav } from '../../dev/audio/encodeWav.ts';
 import { generateTune } from '../../dev/tunes/generateTune.ts';
-import { getButton, openTab } from '../support/appActions.ts';
+import { getSongRows, importFiles, launchOnMusicTab } from '../library/libraryActions.ts';
+import { getButton } from '../support/appActions.ts';
 import { expect } from '../support/browserTest.ts';
 
 const SAMPLE_RATE = 16_000;
@@ -14,12 +15,9 @@ export async function importTunes(page: Page, secondsByTitle: Record<string, num
     return { name: `${title}.wav`, mimeType: 'audio/wav', buffer };
   });
 
-  await page.goto('/');
-  await openTab(page, 'Music');
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Import files').click();
-  await (await fileChooser).setFiles(files);
-  await expect(page.getByTestId('song-row')).toHaveCount(files.length);
+  await launchOnMusicTab(page);
+  await importFiles(page, files);
+  await expect(getSongRows(page)).toHaveCount(files.length);
 }
 
 export function getMiniPlayer(page: Page) {
@@ -27,7 +25,7 @@ export function getMiniPlayer(page: Page) {
 }
 
 export async function tapSong(page: Page, title: string): Promise<void> {
-  await page.getByTestId('song-row').filter({ hasText: title }).click();
+  await getSongRows(page).filter({ hasText: title }).click();
 }
 
 export async function openNowPlaying(page: Page) {
